@@ -1,0 +1,12 @@
+export * from './problems';
+export * from './routes';
+export * from './urls';
+
+export * from './rules/locale';
+export * from './rules/money';
+export * from './rules/rich-text';
+export * from './rules/roles';
+
+export * from './schemas/common';
+export * from './schemas/member';
+export * from './schemas/shop';

@@ -1,0 +1,44 @@
+/** Every refusal's stable code, with its HTTP status. */
+export const PROBLEM_STATUS = {
+  invalid_request: 400,
+  unknown_region: 400,
+  unauthenticated: 401,
+  members_only: 403,
+  forbidden: 403,
+  not_found: 404,
+  stale_version: 409,
+  too_large: 413,
+  unsupported_media: 415,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+
+  // Catalogue
+
+  // Accounts
+
+  // Bag and checkout
+
+  // After the order
+
+  // Membership
+
+  // Staff
+} as const;
+
+export type ProblemCode = keyof typeof PROBLEM_STATUS;
+
+export interface FieldProblem {
+  /** Dotted, such as `address.postcode`. */
+  path: string;
+  message: string;
+}
+
+/** The body of an `application/problem+json` answer. Facts, such as `available`, sit beside the code. */
+export interface Problem {
+  status: number;
+  code: ProblemCode;
+  detail: string;
+  fields?: FieldProblem[];
+  [fact: string]: unknown;
+}

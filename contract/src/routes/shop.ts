@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { shopInfoSchema } from '../schemas/shop';
+import type { RouteTable } from './route-spec';
+
+export const shopRoutes = {
+  'GET /health': {
+    summary: 'Answers 200 when the shop is ready',
+    access: 'public',
+    response: z.object({ status: z.literal('ready') }),
+  },
+  'GET /shop': {
+    summary: "The shop's name, regions, sign-in providers and clock",
+    access: 'public',
+    response: shopInfoSchema,
+  },
+} as const satisfies RouteTable;
