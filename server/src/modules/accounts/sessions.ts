@@ -1,0 +1,66 @@
+import type { Role } from '@shop/contract';
+import { addDays } from 'date-fns/addDays';
+import type { Db } from '../../db/database';
+import { hashSecret, newId, newSecret } from '../../ids';
+
+const SESSION_DAYS = 90;
+
+export interface SessionMember {
+  id: string;
+  email: string;
+  roles: Role[];
+  staffRegion: string | null;
+  storeId: string | null;
+}
+
+export interface Session {
+  tokenHash: string;
+  /** A member's id is their shopper id. */
+  shopperId: string;
+  region: string;
+  member: SessionMember | null;
+}
+
+function newSession(shopperId: string, region: string, now: Date) {
+  const token = newSecret();
+  const expiresAt = addDays(now, SESSION_DAYS);
+  return { token, row: { tokenHash: hashSecret(token), shopperId, region, expiresAt } };
+}
+
+export async function startGuestSession(db: Db, region: string, now: Date): Promise<string> {
+  const { token, row } = newSession(newId(), region, now);
+  await db
+    .with('guest', query =>
+      query.insertInto('shoppers').values({ id: row.shopperId, createdAt: now }),
+    )
+    .insertInto('sessions')
+    .values(row)
+    .execute();
+  return token;
+}
+
+export async function startMemberSession(
+  db: Db,
+  memberId: string,
+  region: string,
+  now: Date,
+): Promise<string> {
+  const { token, row } = newSession(memberId, region, now);
+  await db.insertInto('sessions').values(row).execute();
+  return token;
+}
+
+export async function findSession(db: Db, token: string, now: Date): Promise<Session | null> {
+  const tokenHash = hashSecret(token);
+  const row = await db
+    .selectFrom('sessions')
+    .leftJoin('members', 'members.id', 'sessions.shopperId')
+    .select(['shopperId', 'sessions.region', 'email', 'roles', 'staffRegion', 'storeId'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  if (!row) return null;
+  const { shopperId, region, email, roles, staffRegion, storeId } = row;
+  const member = email && roles ? { id: shopperId, email, roles, staffRegion, storeId } : null;
+  return { tokenHash, shopperId, region, member };
+}

@@ -1,0 +1,42 @@
+import { join } from 'node:path';
+import type { FastifyBaseLogger } from 'fastify';
+import type { Clock } from './clock';
+import type { Database, Db } from './db/database';
+import { openMediaStore, type MediaStore } from './media/media-store';
+import { RegionDirectory } from './modules/regions/region-directory';
+import { readShopIdentity, type ShopIdentity } from './modules/shop-info/identity';
+import type { Settings } from './settings';
+
+/** Everything that a route, flow or sweep works with. One per process. */
+export interface Shop {
+  db: Db;
+  clock: Clock;
+  settings: Settings;
+  log: FastifyBaseLogger;
+  identity: ShopIdentity;
+  media: MediaStore;
+  regions: RegionDirectory;
+}
+
+export interface ShopParts {
+  database: Database;
+  clock: Clock;
+  settings: Settings;
+  log: FastifyBaseLogger;
+}
+
+/** Opens a shop that has been created in this database. */
+export async function openShop({ database, clock, settings, log }: ShopParts): Promise<Shop> {
+  const { db } = database;
+  const regions = new RegionDirectory(db);
+  await regions.refresh();
+  return {
+    db,
+    clock,
+    settings,
+    log,
+    identity: await readShopIdentity(db),
+    media: await openMediaStore(join(settings.dataDir, 'media')),
+    regions,
+  };
+}

@@ -1,0 +1,34 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Shop } from './shop';
+
+/** Timed work. Every process runs every sweep, so each must be safe beside a copy of itself. */
+export interface Sweep {
+  name: string;
+  everyMs: number;
+  run(shop: Shop): Promise<unknown>;
+}
+
+export const sweeps: Sweep[] = [
+  { name: 'regions', everyMs: 500, run: shop => shop.regions.refresh() },
+];
+
+async function repeat(shop: Shop, sweep: Sweep, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    await sweep.run(shop).catch((err: unknown) => {
+      shop.log.error({ err, sweep: sweep.name }, 'sweep failed');
+    });
+    await sleep(sweep.everyMs, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+/** Returns a function that stops the sweeps and waits for those under way. */
+export function startSweeps(shop: Shop): () => Promise<void> {
+  const running = sweeps.map(sweep => {
+    const controller = new AbortController();
+    return { controller, stopped: repeat(shop, sweep, controller.signal) };
+  });
+  return async () => {
+    for (const { controller } of running) controller.abort();
+    await Promise.all(running.map(({ stopped }) => stopped));
+  };
+}
