@@ -28,7 +28,7 @@ export interface Settings {
   oidcProviders: OidcProvider[];
   /** The proxies whose forwarded headers are believed. */
   trustProxy: string[];
-  logLevel: string;
+  logLevel?: string;
 }
 
 const wholeNumber = (min: number, max: number) => {
@@ -86,7 +86,7 @@ const environment = z.object({
     .transform(list => list.split(/\s*,\s*/))
     .pipe(z.array(proxy))
     .default([]),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
 
 /** An empty variable counts as unset. Errors name the variable and never repeat its value. */

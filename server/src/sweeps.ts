@@ -22,8 +22,8 @@ async function repeat(shop: Shop, sweep: Sweep, signal: AbortSignal): Promise<vo
 }
 
 /** Returns a function that stops the sweeps and waits for those under way. */
-export function startSweeps(shop: Shop): () => Promise<void> {
-  const running = sweeps.map(sweep => {
+export function startSweeps(shop: Shop, chosen = sweeps): () => Promise<void> {
+  const running = chosen.map(sweep => {
     const controller = new AbortController();
     return { controller, stopped: repeat(shop, sweep, controller.signal) };
   });

@@ -5,9 +5,14 @@ import { migrations } from './migrations';
 
 const SCHEMA_LOCK = 7_305_001;
 
-/** Held until the transaction ends, by whoever creates or replaces tables or the shop itself. */
-export async function lockSchema(trx: Db): Promise<void> {
-  await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx);
+/** Makes processes that start together take turns to look for a shop and create it. */
+export function whileCreatingShop<T>(db: Db, work: (connection: Db) => Promise<T>): Promise<T> {
+  return db.connection().execute(async connection => {
+    await sql`select pg_advisory_lock(${SCHEMA_LOCK})`.execute(connection);
+    return work(connection).finally(() =>
+      sql`select pg_advisory_unlock(${SCHEMA_LOCK})`.execute(connection),
+    );
+  });
 }
 
 export async function appliedMigrations(db: Db): Promise<string[]> {
@@ -29,7 +34,7 @@ export async function applyMigrations(
   trx: Db,
   wanted: Record<string, Migration> = migrations,
 ): Promise<void> {
-  await lockSchema(trx);
+  await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx);
   await sql`create table if not exists migrations (name text primary key)`.execute(trx);
   const applied = await appliedMigrations(trx);
   refuseNewerData(applied, 'This database');

@@ -2,19 +2,18 @@ import { API_PREFIX } from '@shop/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { registerMediaRoutes } from '../media/media-routes';
-import { refuse } from '../refusal';
 import type { Shop } from '../shop';
 import { apiRoutes } from './api-routes';
 import { sendProblem } from './problems';
 import { routeRegistrar } from './route';
+import { registerWebApp } from './web-app';
 
-export function buildServer(shop: Shop): FastifyInstance {
+export function buildServer(shop: Shop, { webDir }: { webDir?: string } = {}): FastifyInstance {
   const app = Fastify({ loggerInstance: shop.log, frameworkErrors: sendProblem });
   app.setValidatorCompiler(validatorCompiler);
   // Handlers are typed by the contract and the tests check every answer against it.
   app.setSerializerCompiler(() => data => JSON.stringify(data));
   app.setErrorHandler(sendProblem);
-  app.setNotFoundHandler(request => refuse('not_found', `No route for this ${request.method}.`));
 
   registerMediaRoutes(app, shop.media);
   void app.register(
@@ -24,5 +23,6 @@ export function buildServer(shop: Shop): FastifyInstance {
     },
     { prefix: API_PREFIX },
   );
+  void app.register(pages => registerWebApp(pages, webDir));
   return app;
 }

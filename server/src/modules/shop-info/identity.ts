@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { newSecret } from '../../ids';
+import { OperatorError } from '../../operator-error';
 
 /** Fixed when the shop is created. `secret` signs links and notices. */
 export type ShopIdentity = Selectable<Tables['shopInfo']>;
@@ -15,7 +16,8 @@ export function findShopIdentity(db: Db): Promise<ShopIdentity | undefined> {
 
 export async function readShopIdentity(db: Db): Promise<ShopIdentity> {
   const identity = await findShopIdentity(db);
-  if (!identity) throw new Error('There is no shop here yet. Create one with `init` or `demo`.');
+  if (!identity)
+    throw new OperatorError('There is no shop here yet. Create one with `init` or `demo`.');
   return identity;
 }
 

@@ -1,0 +1,19 @@
+import { Command } from 'commander';
+import { version } from '../../../package.json';
+import { demoCommand } from './commands/demo';
+import { serveCommand } from './commands/serve';
+import { report } from './context';
+import { explain } from './explain';
+
+const program = new Command('sportswear-shop')
+  .description('Runs and looks after a sportswear shop. Settings come from the environment.')
+  .version(version)
+  .addCommand(demoCommand)
+  .addCommand(serveCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  report(explain(error));
+  process.exitCode = 1;
+}

@@ -1,0 +1,4 @@
+import type { Task } from './task';
+
+/** What a running server will do for a command. */
+export const tasks: Task<never, unknown>[] = [];
