@@ -8,6 +8,11 @@ export const shopRoutes = {
     access: 'public',
     response: z.object({ status: z.literal('ready') }),
   },
+  'GET /health/live': {
+    summary: 'Answers 200 while the process runs, even without its database',
+    access: 'public',
+    response: z.object({ status: z.literal('live') }),
+  },
   'GET /shop': {
     summary: "The shop's name, regions, sign-in providers and clock",
     access: 'public',

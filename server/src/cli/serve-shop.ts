@@ -7,6 +7,7 @@ import { runUpkeep } from '../db/embedded/upkeep';
 import { buildServer } from '../http/build-server';
 import { bufferedOutput, createLogger } from '../logger';
 import { readShopIdentity } from '../modules/shop-info/identity';
+import { listNeeds, unmetNeeds } from '../modules/shop-info/live-needs';
 import { OperatorError } from '../operator-error';
 import type { Settings } from '../settings';
 import { openShop, type Shop } from '../shop';
@@ -43,6 +44,12 @@ function stopSignal(): Promise<string> {
   return new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 }
 
+/** A connection that was busy when closing began would otherwise stay open, idle, for a minute. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const closingIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  await app.close().finally(() => clearInterval(closingIdle));
+}
+
 function exitAfterGrace(): void {
   setTimeout(() => {
     report(`Work was still under way after ${GRACE_MS / 1000} seconds. Stopping without it.`);
@@ -61,6 +68,8 @@ export async function serveShop(
   const level = settings.logLevel ?? (mode === 'demo' ? 'warn' : 'info');
   const log = createLogger(level, bufferedOutput(process.stdout.fd));
   const shop = await openShop({ database, settings, log, clock: systemClock });
+  const needs = mode === 'live' ? unmetNeeds(settings, shop.regions.all()) : [];
+  if (needs.length > 0) throw new OperatorError(listNeeds(needs));
   const app = buildServer(shop, { webDir: WEB_DIR });
   const address = await listen(app, settings);
 
@@ -74,5 +83,5 @@ export async function serveShop(
   log.info({ signal: await stopped }, 'stopping');
   exitAfterGrace();
   stopping.abort();
-  await Promise.all([app.close(), stopTasks?.(), stopSweeps()]);
+  await Promise.all([drain(app), stopTasks?.(), stopSweeps()]);
 }

@@ -18,6 +18,7 @@ export interface DatabasePlace {
   poolSize?: number;
 }
 
+export const APPLICATION_NAME = 'sportswear-shop';
 const LONGEST_WAIT_MS = 10_000;
 
 export function openPostgres(url: string, poolSize = 10): Database {
@@ -26,7 +27,7 @@ export function openPostgres(url: string, poolSize = 10): Database {
     max: poolSize,
     connectionTimeoutMillis: LONGEST_WAIT_MS,
     keepAlive: true,
-    application_name: 'sportswear-shop',
+    application_name: APPLICATION_NAME,
   });
   return { db, engine: 'postgres', close: () => db.destroy() };
 }

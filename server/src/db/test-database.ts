@@ -16,14 +16,14 @@ import { unlessMissing, writeWhole } from '../files';
 import { newId } from '../ids';
 import { openPostgres, type Database } from './database';
 import { connectEngine } from './embedded/connect-engine';
-import { migrate } from './migrate';
+import { LEDGER, migrate } from './migrate';
 import { migrations } from './migrations';
 
 export type TestDatabase = Database & { url?: string };
 
 /** Identifies the schema by the statements that the migrations would send. */
 async function schemaHash(): Promise<string> {
-  const hash = createHash('sha256').update(Object.keys(migrations).join());
+  const hash = createHash('sha256').update([LEDGER, ...Object.keys(migrations)].join());
   const recorder = new Kysely({
     dialect: {
       createAdapter: () => new PostgresAdapter(),

@@ -1,4 +1,5 @@
+import { backupTask } from './backup-task';
 import type { Task } from './task';
 
 /** What a running server will do for a command. */
-export const tasks: Task<never, unknown>[] = [];
+export const tasks: Task<never, unknown>[] = [backupTask];

@@ -24,6 +24,7 @@ async function logSinceCheckpoint(db: Db): Promise<number> {
 
 /** The work of the background processes that the embedded engine lacks. */
 export async function runUpkeep(db: Db): Promise<void> {
+  await sql`select pg_stat_force_next_flush()`.execute(db);
   for (const { name, bloated } of await tablesDue(db)) {
     await sql.raw(`${bloated ? 'vacuum analyze' : 'analyze'} ${name}`).execute(db);
   }

@@ -8,6 +8,8 @@ export function shopInfoRoutes(route: Route, shop: Shop): void {
     return { status: 'ready' as const };
   });
 
+  route('GET /health/live', () => ({ status: 'live' as const }));
+
   route('GET /shop', () => ({
     name: shop.identity.name,
     demo: shop.identity.mode === 'demo',

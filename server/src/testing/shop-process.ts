@@ -1,0 +1,68 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export type Environment = Record<string, string>;
+
+export interface Ended {
+  /** `null` when a signal ended it. */
+  status: number | null;
+  stdout: string;
+  stderr: string;
+}
+
+const MAIN = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
+const MOST_OUTPUT_KEPT = 4_000_000;
+
+/** The real command, from source, in a process of its own that sees only the settings given. */
+export class ShopProcess {
+  readonly child: ChildProcess;
+  readonly ended: Promise<Ended>;
+  readonly output = { stdout: '', stderr: '' };
+
+  constructor(args: string[], env: Environment) {
+    this.child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+      cwd: join(MAIN, '..'),
+      env: { PATH: process.env.PATH, PORT: '0', ...env },
+    });
+    for (const stream of ['stdout', 'stderr'] as const) {
+      this.child[stream]?.setEncoding('utf8').on('data', (text: string) => {
+        this.output[stream] = (this.output[stream] + text).slice(-MOST_OUTPUT_KEPT);
+      });
+    }
+    this.ended = once(this.child, 'close').then(([status]) => ({ status, ...this.output }));
+  }
+
+  /** Resolves once the shop is being served. */
+  address(): Promise<string> {
+    return new Promise((resolve, reject) => {
+      const watch = setInterval(() => {
+        const address = /is open at (\S+)\n/.exec(this.output.stdout + this.output.stderr)?.[1];
+        if (!address) return;
+        clearInterval(watch);
+        resolve(address);
+      }, 20);
+      void this.ended.then(({ stderr }) => {
+        clearInterval(watch);
+        reject(new Error(`The shop did not start:\n${stderr}`));
+      });
+    });
+  }
+
+  stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<Ended> {
+    this.child.kill(signal);
+    return this.ended;
+  }
+}
+
+export function runCommand(args: string[], env: Environment): Promise<Ended> {
+  return new ShopProcess(args, env).ended;
+}
+
+export async function scratchFolder(): Promise<{ path: string; remove(): Promise<void> }> {
+  const path = await mkdtemp(join(tmpdir(), 'shop-test-'));
+  return { path, remove: () => rm(path, { recursive: true, force: true, maxRetries: 5 }) };
+}
