@@ -1,0 +1,7 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Packages are hoisted to the workspace root, and the contract is read as source.
+  watchFolders: ['../node_modules', '../contract'].map(folder => path.resolve(__dirname, folder)),
+});

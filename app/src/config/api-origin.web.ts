@@ -1,0 +1,2 @@
+/** The shop serves the web app itself. */
+export const apiOrigin: string = window.location.origin;
