@@ -16,6 +16,12 @@ export const PROBLEM_STATUS = {
   // Catalogue
 
   // Accounts
+  wrong_code: 400,
+  code_expired: 400,
+  provider_refused: 400,
+  email_unverified: 403,
+  last_admin: 409,
+  too_many_addresses: 409,
 
   // Bag and checkout
 

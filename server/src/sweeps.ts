@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sendDueMail } from './mail/send-mail';
 import type { Shop } from './shop';
 
 /** Timed work. Every process runs every sweep, so each must be safe beside a copy of itself. */
@@ -10,6 +11,8 @@ export interface Sweep {
 
 export const sweeps: Sweep[] = [
   { name: 'regions', everyMs: 500, run: shop => shop.regions.refresh() },
+  { name: 'urgent mail', everyMs: 2000, run: shop => sendDueMail(shop, { urgent: true }) },
+  { name: 'mail', everyMs: 500, run: shop => sendDueMail(shop, { urgent: false }) },
 ];
 
 async function repeat(shop: Shop, sweep: Sweep, signal: AbortSignal): Promise<void> {

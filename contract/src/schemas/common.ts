@@ -10,14 +10,16 @@ export const cursorSchema = z.string().max(500);
 /** An amount in the currency's smallest unit. The cap keeps every sum a safe integer. */
 export const minorSchema = z.int().min(0).max(1_000_000_000);
 
-/** One trimmed, non-empty line of text. */
-export const lineOfText = (max: number): z.ZodString =>
+/** One trimmed line of text, which may be empty. */
+export const optionalLine = (max: number): z.ZodString =>
   z
     .string()
     .trim()
-    .min(1)
     .max(max)
     .regex(/^[^\p{Cc}]*$/u, 'Must be one line of text');
+
+/** One trimmed, non-empty line of text. */
+export const lineOfText = (max: number): z.ZodString => optionalLine(max).min(1);
 
 /** A query key that may repeat, read as a list. */
 export const repeated = <T extends string>(

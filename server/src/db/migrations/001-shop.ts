@@ -62,6 +62,8 @@ export const shopMigration = sqlMigration(`
     "staffRegion" text references regions,
     "storeId" id references stores,
     "pushToken" text,
+    "wantsOrderUpdates" boolean not null default true,
+    "wantsDropAlerts" boolean not null default true,
     "memberSince" timestamptz not null
   );
 

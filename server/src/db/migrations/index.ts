@@ -1,8 +1,10 @@
 import type { Migration } from 'kysely';
 import { shopMigration } from './001-shop';
 import { catalogueMigration } from './002-catalogue';
+import { accountsMigration } from './003-accounts';
 
 export const migrations: Record<string, Migration> = {
   '001-shop': shopMigration,
   '002-catalogue': catalogueMigration,
+  '003-accounts': accountsMigration,
 };

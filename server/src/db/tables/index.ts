@@ -1,4 +1,5 @@
+import type { AccountTables } from './accounts';
 import type { CatalogueTables } from './catalogue';
 import type { ShopTables } from './shop';
 
-export type Tables = ShopTables & CatalogueTables;
+export type Tables = ShopTables & CatalogueTables & AccountTables;

@@ -16,6 +16,8 @@ export interface ShopTables {
     staffRegion: string | null;
     storeId: string | null;
     pushToken: string | null;
+    wantsOrderUpdates: Generated<boolean>;
+    wantsDropAlerts: Generated<boolean>;
     memberSince: Date;
   };
   sessions: { tokenHash: string; shopperId: string; region: string; expiresAt: Date };
