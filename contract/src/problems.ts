@@ -24,6 +24,27 @@ export const PROBLEM_STATUS = {
   too_many_addresses: 409,
 
   // Bag and checkout
+  bag_empty: 409,
+  bag_full: 409,
+  /** With `variantId` and `available` for the first short line, and all of them as `lines`. */
+  out_of_stock: 409,
+  /** With `variantId`, as are `not_started`, `app_only` and, for a line, `members_only`. */
+  not_for_sale: 409,
+  not_started: 403,
+  app_only: 403,
+  /** With `variantId` and `limit`. */
+  over_limit: 409,
+  /** With the new `quote`. */
+  total_changed: 409,
+  /** With `orderId`, as is `key_reused`. */
+  order_pending: 409,
+  key_reused: 422,
+  /** With a `reason` from `PROMO_REFUSALS`. */
+  promo_refused: 422,
+  voucher_refused: 422,
+  payment_method_refused: 422,
+  too_many_unpaid: 429,
+  gateway_unavailable: 503,
 
   // After the order
 

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { checkoutRoutes } from './checkout';
 import { shopRoutes } from './shop';
 
 export type { Access, RouteSpec, RouteTable } from './route-spec';
@@ -8,6 +9,7 @@ export type { Access, RouteSpec, RouteTable } from './route-spec';
 export const routes = {
   ...shopRoutes,
   ...accountRoutes,
+  ...checkoutRoutes,
 };
 
 export type Routes = typeof routes;
