@@ -1,0 +1,3 @@
+import { ensureBuilt, server, web } from './build/index.js';
+
+await ensureBuilt(server, web);
