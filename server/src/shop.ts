@@ -13,6 +13,8 @@ export interface Shop {
   clock: Clock;
   settings: Settings;
   log: FastifyBaseLogger;
+  /** Shows a line to whoever runs a demo, outside the log. */
+  announce?: (line: string) => void;
   identity: ShopIdentity;
   media: MediaStore;
   regions: RegionDirectory;

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sendDueMail } from './mail/send-mail';
+import { clearExpiredAccess } from './modules/accounts/clean-up';
 import type { Shop } from './shop';
 
 /** Timed work. Every process runs every sweep, so each must be safe beside a copy of itself. */
@@ -11,6 +12,7 @@ export interface Sweep {
 
 export const sweeps: Sweep[] = [
   { name: 'regions', everyMs: 500, run: shop => shop.regions.refresh() },
+  { name: 'expired access', everyMs: 60_000, run: clearExpiredAccess },
   { name: 'urgent mail', everyMs: 2000, run: shop => sendDueMail(shop, { urgent: true }) },
   { name: 'mail', everyMs: 500, run: shop => sendDueMail(shop, { urgent: false }) },
 ];

@@ -68,6 +68,7 @@ export async function serveShop(
   const level = settings.logLevel ?? (mode === 'demo' ? 'warn' : 'info');
   const log = createLogger(level, bufferedOutput(process.stdout.fd));
   const shop = await openShop({ database, settings, log, clock: systemClock });
+  if (mode === 'demo') shop.announce = line => process.stdout.write(`${line}\n`);
   const needs = mode === 'live' ? unmetNeeds(settings, shop.regions.all()) : [];
   if (needs.length > 0) throw new OperatorError(listNeeds(needs));
   const app = buildServer(shop, { webDir: WEB_DIR });

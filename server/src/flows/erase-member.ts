@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { removeFiledMail } from '../mail/mail-folder';
 import { dropQueuedMail } from '../mail/outbox';
+import { forgetCode } from '../modules/accounts/sign-in-codes';
 import { refuse } from '../refusal';
 import type { Shop } from '../shop';
 
@@ -28,6 +29,7 @@ const steps: EraseStep[] = [keepAnAdmin];
 export async function eraseMember(shop: Shop, leaving: LeavingMember): Promise<void> {
   await shop.db.transaction().execute(async trx => {
     for (const step of steps) await step(trx, leaving, shop);
+    await forgetCode(trx, shop, leaving.email);
     await dropQueuedMail(trx, leaving.email);
     await trx.deleteFrom('shoppers').where('id', '=', leaving.memberId).execute();
   });

@@ -1,4 +1,6 @@
 import { accountRoutes } from '../modules/accounts/routes';
+import { signInRoutes } from '../modules/accounts/sign-in-routes';
+import { addressRoutes } from '../modules/addresses/routes';
 import { shopInfoRoutes } from '../modules/shop-info/routes';
 import type { Shop } from '../shop';
 import type { Route } from './route';
@@ -6,7 +8,9 @@ import type { Route } from './route';
 export const apiRoutes: ((route: Route, shop: Shop) => void)[] = [
   shopInfoRoutes,
   // Accounts
+  signInRoutes,
   accountRoutes,
+  addressRoutes,
   // Catalogue
   // Bag and checkout
   // After the order

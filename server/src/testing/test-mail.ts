@@ -27,3 +27,9 @@ export async function mailTo(shop: Shop, recipient: string): Promise<ReceivedMai
     }),
   );
 }
+
+/** The sign-in code in the newest mail to this recipient that holds one. */
+export async function codeMailedTo(shop: Shop, recipient: string): Promise<string | undefined> {
+  const codes = (await mailTo(shop, recipient)).flatMap(({ text }) => /^\d{6}$/m.exec(text) ?? []);
+  return codes.at(-1);
+}

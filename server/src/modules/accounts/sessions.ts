@@ -50,17 +50,60 @@ export async function startMemberSession(
   return token;
 }
 
+/** A session in use never ends. It is written at most once a day. */
+async function prolong(db: Db, tokenHash: string, endsAt: Date, now: Date): Promise<void> {
+  if (endsAt > addDays(now, SESSION_DAYS - 1)) return;
+  await db
+    .updateTable('sessions')
+    .set({ expiresAt: addDays(now, SESSION_DAYS) })
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now)
+    .execute();
+}
+
 export async function findSession(db: Db, token: string, now: Date): Promise<Session | null> {
   const tokenHash = hashSecret(token);
   const row = await db
     .selectFrom('sessions')
     .leftJoin('members', 'members.id', 'sessions.shopperId')
-    .select(['shopperId', 'sessions.region', 'email', 'roles', 'staffRegion', 'storeId'])
+    .select([
+      'shopperId',
+      'sessions.region',
+      'email',
+      'roles',
+      'staffRegion',
+      'storeId',
+      'expiresAt',
+    ])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', now)
     .executeTakeFirst();
   if (!row) return null;
+  await prolong(db, tokenHash, row.expiresAt, now);
   const { shopperId, region, email, roles, staffRegion, storeId } = row;
   const member = email && roles ? { id: shopperId, email, roles, staffRegion, storeId } : null;
   return { tokenHash, shopperId, region, member };
+}
+
+/** The member's push token goes too, so that a shared device gets no more of their alerts. */
+export async function endSession(
+  db: Db,
+  { tokenHash, shopperId }: Pick<Session, 'tokenHash' | 'shopperId'>,
+): Promise<void> {
+  await db.updateTable('members').set({ pushToken: null }).where('id', '=', shopperId).execute();
+  // Expired rather than deleted: the clean-up finds a guest by their expired session.
+  await db
+    .updateTable('sessions')
+    .set({ expiresAt: new Date(0) })
+    .where('tokenHash', '=', tokenHash)
+    .execute();
+}
+
+export async function moveSession(
+  db: Db,
+  { tokenHash, shopperId }: Pick<Session, 'tokenHash' | 'shopperId'>,
+  region: string,
+): Promise<void> {
+  await db.updateTable('members').set({ region }).where('id', '=', shopperId).execute();
+  await db.updateTable('sessions').set({ region }).where('tokenHash', '=', tokenHash).execute();
 }
