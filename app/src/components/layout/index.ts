@@ -1,0 +1,3 @@
+export { Column } from './Column';
+export { Screen } from './Screen';
+export { BackButton, TopBar } from './TopBar';

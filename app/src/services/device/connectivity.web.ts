@@ -1,0 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
+
+/** The query cache follows the browser's events by itself, but assumes that it starts online. */
+export function watchConnectivity(): () => void {
+  onlineManager.setOnline(navigator.onLine);
+  return onlineManager.subscribe(() => undefined);
+}

@@ -1,0 +1,2 @@
+// Every browser has Intl.PluralRules; only Hermes needs the polyfill.
+export {};
