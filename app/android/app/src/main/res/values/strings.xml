@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Sportswear Shop</string>
+</resources>
