@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { createHash, randomBytes, randomUUID, timingSafeEqual } from 'node:crypto';
 
 /** Starts with the time, so that new rows land together at the end of an index. */
 export function newId(): string {
@@ -12,4 +12,9 @@ export function newSecret(): string {
 
 export function hashSecret(secret: string): string {
   return createHash('sha256').update(secret).digest('base64url');
+}
+
+/** Takes the same time however much of a guess is right. */
+export function sameSecret(guess: string, secret: string): boolean {
+  return timingSafeEqual(Buffer.from(hashSecret(guess)), Buffer.from(hashSecret(secret)));
 }

@@ -25,6 +25,8 @@ export interface Settings {
   mailFrom?: string;
   /** The absolute path of the operator's gateway module. */
   paymentGateway?: string;
+  /** How long any one call to the gateway is waited for. */
+  paymentTimeoutMs: number;
   oidcProviders: OidcProvider[];
   /** The proxies whose forwarded headers are believed. */
   trustProxy: string[];
@@ -80,6 +82,7 @@ const environment = z.object({
     .regex(/^.+@.+$/, 'must hold an email address')
     .optional(),
   PAYMENT_GATEWAY: z.string().optional(),
+  PAYMENT_TIMEOUT_MS: wholeNumber(10, 60_000).default(10_000),
   OIDC_PROVIDERS: json.pipe(z.array(oidcProvider)).default([]),
   TRUST_PROXY: z
     .string()
@@ -107,8 +110,15 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     paymentGateway: data.PAYMENT_GATEWAY && resolve(data.PAYMENT_GATEWAY),
+    paymentTimeoutMs: data.PAYMENT_TIMEOUT_MS,
     oidcProviders: data.OIDC_PROVIDERS,
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
   };
+}
+
+/** Where links in mail and from the gateway lead. A caller's `Host` header never decides it. */
+export function publicOrigin({ publicUrl, host, port }: Settings): string {
+  const isWildcardOrIpv6 = host === '0.0.0.0' || host.includes(':');
+  return publicUrl ?? `http://${isWildcardOrIpv6 ? 'localhost' : host}:${port}`;
 }

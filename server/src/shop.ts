@@ -5,6 +5,8 @@ import type { Database, Db } from './db/database';
 import { openMediaStore, type MediaStore } from './media/media-store';
 import { RegionDirectory } from './modules/regions/region-directory';
 import { readShopIdentity, type ShopIdentity } from './modules/shop-info/identity';
+import type { PaymentGateway } from './payments/gateway';
+import { openGateway } from './payments/open-gateway';
 import type { Settings } from './settings';
 
 /** Everything that a route, flow or sweep works with. One per process. */
@@ -18,6 +20,8 @@ export interface Shop {
   identity: ShopIdentity;
   media: MediaStore;
   regions: RegionDirectory;
+  /** Null in a live shop that has no gateway module. */
+  gateway: PaymentGateway | null;
 }
 
 export interface ShopParts {
@@ -32,13 +36,15 @@ export async function openShop({ database, clock, settings, log }: ShopParts): P
   const { db } = database;
   const regions = new RegionDirectory(db);
   await regions.refresh();
+  const identity = await readShopIdentity(db);
   return {
     db,
     clock,
     settings,
     log,
-    identity: await readShopIdentity(db),
+    identity,
     media: await openMediaStore(join(settings.dataDir, 'media')),
     regions,
+    gateway: await openGateway({ db, clock, settings, identity }),
   };
 }

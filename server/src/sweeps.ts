@@ -1,5 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sendDueMail } from './mail/send-mail';
+import { checkPayments } from './flows/orders/check-payments';
+import { forgetErasedAddresses } from './modules/orders/ownership';
+import { sendDueRefunds } from './payments/refunds';
 import { clearExpiredAccess } from './modules/accounts/clean-up';
 import type { Shop } from './shop';
 
@@ -13,6 +16,9 @@ export interface Sweep {
 export const sweeps: Sweep[] = [
   { name: 'regions', everyMs: 500, run: shop => shop.regions.refresh() },
   { name: 'expired access', everyMs: 60_000, run: clearExpiredAccess },
+  { name: 'payments', everyMs: 1000, run: checkPayments },
+  { name: 'refunds', everyMs: 1000, run: sendDueRefunds },
+  { name: 'erased addresses', everyMs: 10_000, run: shop => forgetErasedAddresses(shop.db) },
   { name: 'urgent mail', everyMs: 2000, run: shop => sendDueMail(shop, { urgent: true }) },
   { name: 'mail', everyMs: 500, run: shop => sendDueMail(shop, { urgent: false }) },
 ];

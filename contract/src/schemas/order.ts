@@ -67,6 +67,8 @@ export const orderSchema = amountsSchema.extend({
   /** Credited once `paymentState` is `paid`. */
   pointsEarned: z.int(),
   returnFeeMinor: z.int(),
+  /** Paid back so far. */
+  refundedMinor: z.int(),
 
   fulfilment: fulfilmentSchema,
   addressId: z.string().nullable(),

@@ -73,6 +73,8 @@ export async function serveShop(
   if (needs.length > 0) throw new OperatorError(listNeeds(needs));
   const app = buildServer(shop, { webDir: WEB_DIR });
   const address = await listen(app, settings);
+  // With PORT=0, links must name the port that was given.
+  settings.port = (app.server.address() as AddressInfo).port;
 
   const embedded = database.engine === 'embedded';
   const stopTasks = embedded ? await startTaskServer(shop) : undefined;

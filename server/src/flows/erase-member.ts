@@ -3,6 +3,7 @@ import type { Db } from '../db/database';
 import { removeFiledMail } from '../mail/mail-folder';
 import { dropQueuedMail } from '../mail/outbox';
 import { forgetCode } from '../modules/accounts/sign-in-codes';
+import { anonymiseOrders, claimGuestOrders, lockPendingOrders } from '../modules/orders/ownership';
 import { refuse } from '../refusal';
 import type { Shop } from '../shop';
 
@@ -23,8 +24,16 @@ async function keepAnAdmin(trx: Db, { memberId }: LeavingMember): Promise<void> 
   if (admins.length === 1) refuse('last_admin', 'Make someone else an admin before you leave.');
 }
 
+async function eraseOrders(trx: Db, { memberId, email }: LeavingMember, shop: Shop): Promise<void> {
+  await lockPendingOrders(trx, [memberId]);
+  // Waits for an order that is being placed, and lets no other follow it.
+  await trx.deleteFrom('bags').where('shopperId', '=', memberId).execute();
+  await claimGuestOrders(trx, memberId, email);
+  await anonymiseOrders(trx, memberId, shop.clock.now());
+}
+
 /** For what does not simply cascade from `shoppers` or `members`. */
-const steps: EraseStep[] = [keepAnAdmin];
+const steps: EraseStep[] = [keepAnAdmin, eraseOrders];
 
 export async function eraseMember(shop: Shop, leaving: LeavingMember): Promise<void> {
   await shop.db.transaction().execute(async trx => {

@@ -4,6 +4,8 @@ import type { Db } from '../db/database';
 import type { Caller } from '../http/guards';
 import { createMember, readMember } from '../modules/accounts/members';
 import { startMemberSession } from '../modules/accounts/sessions';
+import { claimGuestOrders } from '../modules/orders/ownership';
+import { movePoints } from '../modules/points/points-ledger';
 import type { Shop } from '../shop';
 import { mergeGuest } from './merge-guest';
 
@@ -38,6 +40,8 @@ async function findOrJoin(
     .executeTakeFirst();
   if (known) return { id: known.id, email, isNew: false };
   const id = await createMember(trx, { ...person, region: region.code }, now);
+  const { currency, welcomeBonusPoints: delta } = region;
+  await movePoints(trx, { memberId: id, currency, delta, reason: 'bonus' }, now);
   return { id, email, isNew: true };
 }
 
@@ -49,10 +53,11 @@ export function signIn(
 ): Promise<SignedIn> {
   const now = shop.clock.now();
   return shop.db.transaction().execute(async trx => {
-    const { id, isNew } = await prove(trx, person => findOrJoin(trx, person, region, now));
+    const { id, email, isNew } = await prove(trx, person => findOrJoin(trx, person, region, now));
     if (caller && !caller.member) {
       await mergeGuest(trx, { guestId: caller.shopperId, memberId: id }, shop);
     }
+    await claimGuestOrders(trx, id, email);
     return {
       token: await startMemberSession(trx, id, region.code, now),
       member: await readMember(trx, id, region),

@@ -1,7 +1,9 @@
 import { API_PREFIX } from '@shop/contract';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { registerPaymentRoutes } from '../flows/orders/payment-routes';
 import { registerMediaRoutes } from '../media/media-routes';
+import { tokenOrigins } from '../payments/payment-methods';
 import type { Shop } from '../shop';
 import { describeApi, registerApiDocs } from './api-docs';
 import { apiRoutes } from './api-routes';
@@ -26,7 +28,7 @@ async function registerApi(api: FastifyInstance, shop: Shop): Promise<void> {
 async function registerPages(pages: FastifyInstance, shop: Shop, webDir?: string): Promise<void> {
   await securePages(pages, {
     https: Boolean(shop.settings.publicUrl?.startsWith('https:')),
-    tokenOrigins: [],
+    tokenOrigins: tokenOrigins(shop),
   });
   await pages.register(registerApiDocs);
   await pages.register(scope => registerWebApp(scope, webDir));
@@ -57,6 +59,10 @@ export function buildServer(shop: Shop, { webDir }: { webDir?: string } = {}): F
   void app.register(async pictures => {
     secureData(pictures);
     registerMediaRoutes(pictures, shop.media);
+  });
+  void app.register(payments => {
+    secureData(payments);
+    return registerPaymentRoutes(payments, shop);
   });
   void app.register(pages => registerPages(pages, shop, webDir));
   return app;

@@ -1,6 +1,5 @@
-import type { InsertQueryBuilder, InsertResult, QueryCreator } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
-import type { Tables } from '../db/tables';
 import { newId } from '../ids';
 import type { MailContent } from './layout';
 
@@ -8,20 +7,20 @@ export interface Mail extends MailContent {
   to: string;
 }
 
-/** The statement behind `queueMail`, for a caller that folds it into one of its own with `with`. */
-export function mailInsert(
-  db: QueryCreator<Tables>,
-  { to, ...content }: Mail,
+/** Queues a mail from inside another statement, to the `email` of `source`: one row or none. */
+export function mailInsertFrom(
+  source: RawBuilder<unknown>,
+  content: MailContent,
   now: Date,
-): InsertQueryBuilder<Tables, 'outbox', InsertResult> {
-  return db
-    .insertInto('outbox')
-    .values({ id: newId(), recipient: to, content, urgent: false, dueAt: now });
+): RawBuilder<unknown> {
+  return sql`
+    insert into outbox (id, recipient, content, urgent, "dueAt")
+    select ${newId()}, email, ${content}, false, ${now} from ${source} where email is not null`;
 }
 
 /** The mail is sent if, and after, the caller's transaction commits. */
-export async function queueMail(trx: Db, mail: Mail, now: Date): Promise<void> {
-  await mailInsert(trx, mail, now).execute();
+export async function queueMail(trx: Db, { to, ...content }: Mail, now: Date): Promise<void> {
+  await mailInsertFrom(sql`(select ${to}::text as email) as one`, content, now).execute(trx);
 }
 
 /** For news of an order's progress, which a member can switch off. Receipts always go. */

@@ -2,9 +2,11 @@ import type { Migration } from 'kysely';
 import { shopMigration } from './001-shop';
 import { catalogueMigration } from './002-catalogue';
 import { accountsMigration } from './003-accounts';
+import { ordersMigration } from './004-orders';
 
 export const migrations: Record<string, Migration> = {
   '001-shop': shopMigration,
   '002-catalogue': catalogueMigration,
   '003-accounts': accountsMigration,
+  '004-orders': ordersMigration,
 };

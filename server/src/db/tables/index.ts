@@ -1,5 +1,6 @@
 import type { AccountTables } from './accounts';
 import type { CatalogueTables } from './catalogue';
+import type { OrderTables } from './orders';
 import type { ShopTables } from './shop';
 
-export type Tables = ShopTables & CatalogueTables & AccountTables;
+export type Tables = ShopTables & CatalogueTables & AccountTables & OrderTables;
