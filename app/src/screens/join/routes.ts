@@ -1,11 +1,14 @@
 import type { ScreenTable } from '../../navigation/screen-entry';
 
-const unbuilt = () => import('../../navigation/UnbuiltScreen').then(m => m.UnbuiltScreen);
-
 export type JoinParams = {
-  Join: undefined;
+  /** A sign-in provider sends the shopper back to `join/return?answer=`. */
+  Join: { step?: 'return'; answer?: string } | undefined;
 };
 
 export const joinScreens: ScreenTable<JoinParams> = {
-  Join: { link: 'join', place: 'modal', load: unbuilt },
+  Join: {
+    link: 'join/:step?',
+    place: 'modal',
+    load: () => import('./JoinScreen').then(m => m.JoinScreen),
+  },
 };

@@ -1,13 +1,14 @@
 import type { ScreenTable } from '../../navigation/screen-entry';
 
-const unbuilt = () => import('../../navigation/UnbuiltScreen').then(m => m.UnbuiltScreen);
-
 export type ProfileParams = {
   Profile: undefined;
   Addresses: undefined;
 };
 
 export const profileScreens: ScreenTable<ProfileParams> = {
-  Profile: { link: 'profile', load: unbuilt },
-  Addresses: { link: 'addresses', load: unbuilt },
+  Profile: { link: 'profile', load: () => import('./ProfileScreen').then(m => m.ProfileScreen) },
+  Addresses: {
+    link: 'addresses',
+    load: () => import('./AddressesScreen').then(m => m.AddressesScreen),
+  },
 };
