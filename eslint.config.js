@@ -38,7 +38,8 @@ export default defineConfig(
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['{contract,server,app}/src/**/*.{ts,tsx}'],
-    ignores: TESTS,
+    // A route table's loaders take their types from the screens that they import.
+    ignores: [...TESTS, 'app/src/screens/*/routes.ts'],
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
 

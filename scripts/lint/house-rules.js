@@ -56,7 +56,8 @@ export const notOnPhones = [
 
 const COLOUR = '/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\()/i';
 const NAMES_A_COLOUR = '/^(color|.*Color|fill|stroke)$/';
-const NAMED_COLOUR = 'Literal[value=/^(?!transparent$|none$|currentColor$)[a-z]+$/]';
+const NAMED_COLOUR =
+  'Literal[value=/(white|black|gr[ae]y|silver|red|green|blue|yellow|orange|pink|purple|brown)$/]';
 export const noColourLiterals = [
   `Literal[value=${COLOUR}]`,
   `TemplateElement[value.raw=${COLOUR}]`,
