@@ -8,13 +8,13 @@ import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 const LOOKS = {
-  ink: { fill: 'ink', line: 'ink', text: 'onInk' },
-  outlined: { fill: 'clear', line: 'ink', text: 'ink' },
-  text: { fill: 'clear', line: 'clear', text: 'ink' },
-  danger: { fill: 'clear', line: 'danger', text: 'danger' },
-  accent: { fill: 'accent', line: 'accent', text: 'ink' },
+  ink: { ground: 'ink', line: 'ink', text: 'onInk' },
+  outlined: { ground: 'clear', line: 'ink', text: 'ink' },
+  text: { ground: 'clear', line: 'clear', text: 'ink' },
+  danger: { ground: 'clear', line: 'danger', text: 'danger' },
+  accent: { ground: 'accent', line: 'accent', text: 'ink' },
 } as const;
-const DISABLED = { fill: 'hairline', line: 'hairline', text: 'muted' } as const;
+const DISABLED = { ground: 'hairline', line: 'hairline', text: 'muted' } as const;
 
 export interface ButtonProps extends Omit<TappableProps, 'children'> {
   variant?: keyof typeof LOOKS;
@@ -44,7 +44,7 @@ export function Button({
         styles.button,
         compact && styles.compact,
         isText && styles.text,
-        { backgroundColor: colours[look.fill], borderColor: colours[look.line] },
+        { backgroundColor: colours[look.ground], borderColor: colours[look.line] },
         style,
       ]}
       {...rest}
