@@ -7,7 +7,7 @@ import { startScratchPostgres } from './test/scratch-postgres.js';
 
 const { TEST_DATABASE_URL, TEST_NO_SKIPS } = process.env;
 const NOT_FOR_TESTS = ['DATABASE_URL', 'DATA_DIR', 'TEST_DATABASE_URL', 'NODE_ENV'];
-const TYPED = ['contract', 'server', 'app', 'bench'];
+const TYPED = ['contract', 'server', 'app', 'bench', 'drills'];
 
 const tool = (name, args, options) => run(fromRoot('node_modules/.bin', name), args, options);
 
@@ -24,7 +24,7 @@ const suites = {
   server: () => tool('vitest', ['run']),
   async postgres() {
     const bin = findPostgres();
-    const url = TEST_DATABASE_URL || (bin && (await startScratchPostgres(bin)));
+    const url = TEST_DATABASE_URL || (bin && (await startScratchPostgres(bin)).url);
     if (!url) return 'PostgreSQL was not found. Install it, or set TEST_DATABASE_URL.';
     await tool('vitest', ['run', 'server/'], { env: { ...process.env, TEST_DATABASE_URL: url } });
   },

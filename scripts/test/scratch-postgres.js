@@ -1,12 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-async function freePort() {
+export async function freePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address();
@@ -21,9 +21,9 @@ function unprivileged() {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-/** Starts a cluster from the programs in `bin`, and gives its URL. It ends with this process. */
-export async function startScratchPostgres(bin) {
-  const folder = mkdtempSync(join(tmpdir(), 'shop-postgres-'));
+/** Starts a cluster from the programs in `bin`. At the latest it ends with this process. */
+export async function startScratchPostgres(bin, { parent = tmpdir(), durable = false } = {}) {
+  const folder = mkdtempSync(join(parent, 'shop-postgres-'));
   const user = unprivileged();
   const password = randomUUID();
   writeFileSync(join(folder, 'password'), password, { mode: 0o644 });
@@ -37,11 +37,15 @@ export async function startScratchPostgres(bin) {
 
   const port = await freePort();
   call('initdb', '-U', 'postgres', '-A', 'scram-sha-256', '--pwfile=password', '-E', 'UTF8', '-N');
-  const options = `-F -h 127.0.0.1 -p ${port} -k ${folder} -N 300`;
-  call('pg_ctl', '-l', 'log', '-o', options, 'start');
-  process.once('exit', () => {
-    call('pg_ctl', '-m', 'immediate', 'stop');
+  const options = `${durable ? '' : '-F'} -h 127.0.0.1 -p ${port} -k ${folder} -N 300`;
+  const start = () => call('pg_ctl', '-l', 'log', '-o', options, 'start');
+  const stop = mode => call('pg_ctl', '-m', mode, 'stop');
+  function remove() {
+    process.off('exit', remove);
+    if (existsSync(join(folder, 'cluster/postmaster.pid'))) stop('immediate');
     rmSync(folder, { recursive: true });
-  });
-  return `postgres://postgres:${password}@127.0.0.1:${port}/postgres`;
+  }
+  start();
+  process.on('exit', remove);
+  return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, start, stop, remove };
 }

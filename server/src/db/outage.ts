@@ -24,6 +24,7 @@ export function describeOutage(error: Error & { code?: unknown }): string | unde
     error instanceof EngineHalted ||
     SERVER_CODES.test(code) ||
     NETWORK_CODES.test(code) ||
+    (error as NodeJS.ErrnoException).syscall === 'connect' ||
     DRIVER_MESSAGES.test(error.message);
   return unreachable ? "The shop's database is not available." : undefined;
 }

@@ -97,8 +97,9 @@ export async function createScratchDatabase(
 }
 
 /** Migrated and empty: in memory, or on the server that `TEST_DATABASE_URL` names. */
-export async function openTestDatabase(): Promise<TestDatabase> {
-  const serverUrl = process.env.TEST_DATABASE_URL;
+export async function openTestDatabase(
+  serverUrl = process.env.TEST_DATABASE_URL,
+): Promise<TestDatabase> {
   if (!serverUrl) return inMemory(await migratedSnapshot());
   const { url, drop } = await createScratchDatabase(serverUrl);
   const database = openPostgres(url);

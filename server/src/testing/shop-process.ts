@@ -62,7 +62,9 @@ export function runCommand(args: string[], env: Environment): Promise<Ended> {
   return new ShopProcess(args, env).ended;
 }
 
-export async function scratchFolder(): Promise<{ path: string; remove(): Promise<void> }> {
-  const path = await mkdtemp(join(tmpdir(), 'shop-test-'));
+export async function scratchFolder(
+  parent = tmpdir(),
+): Promise<{ path: string; remove(): Promise<void> }> {
+  const path = await mkdtemp(join(parent, 'shop-test-'));
   return { path, remove: () => rm(path, { recursive: true, force: true, maxRetries: 5 }) };
 }

@@ -22,6 +22,8 @@ export interface TestShopOptions {
   stocked?: boolean;
   env?: Record<string, string>;
   clock?: TestClock;
+  /** A PostgreSQL server in place of `TEST_DATABASE_URL`, or '' for the embedded engine. */
+  serverUrl?: string;
 }
 
 export interface TestShop {
@@ -45,7 +47,7 @@ export async function startTestShop(options: TestShopOptions = {}): Promise<Test
   const { stocked = false, clock = new TestClock(), env } = options;
   const dataDir = await mkdtemp(join(tmpdir(), 'shop-test-'));
   const settings = readSettings({ DATA_DIR: dataDir, RATE_LIMIT_PER_MINUTE: '0', ...env });
-  const database = await openTestDatabase();
+  const database = await openTestDatabase(options.serverUrl);
   const { db } = database;
   const media = await openMediaStore(join(dataDir, 'media'));
   await createDemo(db, { empty: !stocked, now: clock.now(), media, report: () => undefined });

@@ -1,7 +1,6 @@
-import type { Region } from '@shop/contract';
+import { isPayLater, type Region } from '@shop/contract';
 import type { Settings } from '../../settings';
 
-const PAY_LATER = ['payOnCollection', 'payOnDelivery'];
 const SAFE_URL = /^https:|^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:|$)/;
 
 /** What a live shop still lacks before it may be served, a line for each. */
@@ -9,7 +8,7 @@ export function unmetNeeds(settings: Settings, regions: Region[]): string[] {
   const { smtpUrl, mailFrom, publicUrl, paymentGateway } = settings;
   const unpaid = regions.filter(
     ({ paymentMethods: methods }) =>
-      !paymentGateway && methods.length > 0 && !methods.some(method => PAY_LATER.includes(method)),
+      !paymentGateway && methods.length > 0 && !methods.some(isPayLater),
   );
   return [
     !smtpUrl && 'SMTP_URL: sign-in codes and receipts go by mail',
