@@ -9,13 +9,20 @@ const folderOf = (shop: Shop): string => join(shop.settings.dataDir, 'outbox');
 /** Ends a file's name, so that one recipient's mail is found without opening any. */
 const endingFor = (recipient: string): string => `-${hashSecret(recipient).slice(0, 12)}.eml`;
 
-export async function fileMail(
-  shop: Shop,
-  { id, recipient }: { id: string; recipient: string },
-  message: Buffer,
-): Promise<void> {
-  const write = (): Promise<void> =>
-    writeWhole(join(folderOf(shop), id + endingFor(recipient)), message, { mode: 0o600 });
+interface Addressed {
+  id: string;
+  recipient: string;
+}
+
+const pathOf = (shop: Shop, { id, recipient }: Addressed): string =>
+  join(folderOf(shop), id + endingFor(recipient));
+
+export function unfileMail(shop: Shop, letter: Addressed): Promise<void> {
+  return rm(pathOf(shop, letter), { force: true });
+}
+
+export async function fileMail(shop: Shop, letter: Addressed, message: Buffer): Promise<void> {
+  const write = (): Promise<void> => writeWhole(pathOf(shop, letter), message, { mode: 0o600 });
   await write().catch(async (error: NodeJS.ErrnoException) => {
     unlessMissing(error);
     await mkdir(folderOf(shop), { recursive: true });

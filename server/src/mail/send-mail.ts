@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { addMinutes } from 'date-fns/addMinutes';
 import { sql } from 'kysely';
+import differenceBy from 'lodash/differenceBy.js';
 import pLimit from 'p-limit';
 import { newId } from '../ids';
 import type { Shop } from '../shop';
 import { openCourier, SENT_AT_ONCE, type Courier, type Letter } from './couriers';
+import { unfileMail } from './mail-folder';
 import type { Mail } from './outbox';
 
 const BATCH = 50;
@@ -43,15 +45,25 @@ async function handOver(shop: Shop, courier: Courier, letters: Letter[]): Promis
   return finished;
 }
 
+async function removeFinished(shop: Shop, letters: Letter[]): Promise<void> {
+  const removed = await shop.db
+    .deleteFrom('outbox')
+    .where(sql<boolean>`id = any(${letters.map(({ id }) => id)})`)
+    .returning('id')
+    .execute();
+  // A row that is gone already went with its recipient's account, while its file was being written.
+  for (const letter of differenceBy(letters, removed, 'id')) await unfileMail(shop, letter);
+}
+
 /** Removes what was sent and puts the rest back, each time for twice as long. True if all went. */
 async function deliver(shop: Shop, letters: Letter[]): Promise<boolean> {
   const courier = openCourier(shop);
   const finished = await handOver(shop, courier, letters).finally(() => courier.close());
   const left = letters.map(({ id }) => id).filter(id => !finished.has(id));
-  await shop.db
-    .deleteFrom('outbox')
-    .where(sql<boolean>`id = any(${[...finished]})`)
-    .execute();
+  await removeFinished(
+    shop,
+    letters.filter(({ id }) => finished.has(id)),
+  );
   if (left.length === 0) return true;
   const pause = sql`least(2 ^ least(tries + 1, 20), ${LONGEST_PAUSE_SECONDS}) * interval '1 second'`;
   await shop.db
