@@ -19,7 +19,7 @@ export const server = output({
     const esbuild = await import('esbuild');
     await esbuild.build({
       absWorkingDir: ROOT,
-      entryPoints: ['server/src/cli/main.ts'],
+      entryPoints: { main: 'server/src/cli/main.ts', gateway: 'server/src/payments/index.ts' },
       // Chunks stay beside the entry, so that each finds the web app at ../web.
       outdir,
       tsconfig: 'server/tsconfig.json',

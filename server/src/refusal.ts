@@ -19,3 +19,8 @@ export class Refusal extends Error {
 export function refuse(code: ProblemCode, detail: string, facts?: Record<string, unknown>): never {
   throw new Refusal(code, detail, facts);
 }
+
+/** Refuses as a failed validation does, for a field that only the shop's data can judge. */
+export function refuseField(path: string, message: string): never {
+  refuse('invalid_request', `${path}: ${message}`, { fields: [{ path, message }] });
+}

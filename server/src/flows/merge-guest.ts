@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
+import { mergeBags } from '../modules/bag/merge-bags';
+import { handOverOrders, lockPendingOrders } from '../modules/orders/ownership';
 import type { Shop } from '../shop';
 
 const MOST_INTERESTS = 30;
@@ -22,7 +24,13 @@ function mergeFollows(trx: Db, { guestId, memberId }: GuestMerge): Promise<unkno
     on conflict do nothing`.execute(trx);
 }
 
-const steps: MergeStep[] = [mergeFollows];
+async function mergeShopping(trx: Db, merge: GuestMerge, shop: Shop): Promise<void> {
+  await lockPendingOrders(trx, [merge.guestId, merge.memberId]);
+  await mergeBags(trx, merge, shop);
+  await handOverOrders(trx, merge.guestId, merge.memberId);
+}
+
+const steps: MergeStep[] = [mergeFollows, mergeShopping];
 
 /** Hands a guest's things to a member. What no step takes goes with the guest, as does their token. */
 export async function mergeGuest(trx: Db, merge: GuestMerge, shop: Shop): Promise<void> {

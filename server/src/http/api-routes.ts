@@ -1,6 +1,9 @@
+import { checkoutRoutes } from '../flows/orders/checkout-routes';
 import { accountRoutes } from '../modules/accounts/routes';
 import { signInRoutes } from '../modules/accounts/sign-in-routes';
 import { addressRoutes } from '../modules/addresses/routes';
+import { bagRoutes } from '../modules/bag/routes';
+import { orderRoutes } from '../modules/orders/routes';
 import { shopInfoRoutes } from '../modules/shop-info/routes';
 import type { Shop } from '../shop';
 import type { Route } from './route';
@@ -13,6 +16,9 @@ export const apiRoutes: ((route: Route, shop: Shop) => void)[] = [
   addressRoutes,
   // Catalogue
   // Bag and checkout
+  bagRoutes,
+  checkoutRoutes,
+  orderRoutes,
   // After the order
   // Membership
   // Staff

@@ -17,6 +17,14 @@ export function keyedHash(shop: Shop, ...parts: string[]): string {
   return createHmac('sha256', shop.identity.secret).update(parts.join('\n')).digest('base64url');
 }
 
+function refuseUntil(resetsAt: Date, limit: AttemptLimit, now: Date): never {
+  const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / 1000);
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  refuse('rate_limited', `Too many ${limit.name}. Try again in ${minutes} min.`, {
+    retryAfterSeconds,
+  });
+}
+
 /**
  * Counts one attempt, across all processes, and refuses it when it is one too many. Call it outside
  * any transaction, or a rollback would take the count back.
@@ -39,12 +47,20 @@ export async function spendAttempt(shop: Shop, limit: AttemptLimit, who: string)
     )
     .returning(['count', 'resetsAt'])
     .executeTakeFirstOrThrow();
-  if (count <= limit.most) return;
-  const retryAfterSeconds = Math.ceil((resetsAt.getTime() - now.getTime()) / 1000);
-  const minutes = Math.ceil(retryAfterSeconds / 60);
-  refuse('rate_limited', `Too many ${limit.name}. Try again in ${minutes} min.`, {
-    retryAfterSeconds,
-  });
+  if (count > limit.most) refuseUntil(resetsAt, limit, now);
+}
+
+/** Refuses when no attempt is left, and counts none. */
+export async function refuseIfSpent(shop: Shop, limit: AttemptLimit, who: string): Promise<void> {
+  const now = shop.clock.now();
+  const spent = await shop.db
+    .selectFrom('attempts')
+    .select('resetsAt')
+    .where('key', '=', keyedHash(shop, limit.name, who))
+    .where('count', '>=', limit.most)
+    .where('resetsAt', '>', now)
+    .executeTakeFirst();
+  if (spent) refuseUntil(spent.resetsAt, limit, now);
 }
 
 /** Takes back an attempt that turned out well, for a limit on failures alone. */
@@ -59,4 +75,12 @@ export async function refundAttempt(shop: Shop, limit: AttemptLimit, who: string
 /** The same for a network address, where an IPv6 subnet counts as one. A rate limit of 0 lifts it. */
 export async function spendAttemptFrom(shop: Shop, limit: AttemptLimit, ip: string): Promise<void> {
   if (shop.settings.rateLimitPerMinute > 0) await spendAttempt(shop, limit, normalizeIP(ip));
+}
+
+export async function refuseIfSpentFrom(
+  shop: Shop,
+  limit: AttemptLimit,
+  ip: string,
+): Promise<void> {
+  if (shop.settings.rateLimitPerMinute > 0) await refuseIfSpent(shop, limit, normalizeIP(ip));
 }

@@ -1,0 +1,3 @@
+/** The package's `sportswear-shop/gateway` entry, for the author of a gateway module. */
+export * from './conformance';
+export type * from './gateway';
