@@ -3,6 +3,7 @@ export * from './routes';
 export * from './urls';
 
 export * from './rules/address-forms';
+export * from './rules/geography';
 export * from './rules/locale';
 export * from './rules/money';
 export * from './rules/rich-text';
@@ -12,6 +13,19 @@ export * from './schemas/address';
 export * from './schemas/common';
 export * from './schemas/member';
 export * from './schemas/shop';
+
+export * from './rules/colours';
+export * from './rules/drops';
+export * from './rules/prices';
+export * from './rules/size-scales';
+export * from './rules/sizes';
+export * from './rules/sports';
+export * from './rules/words';
+export * from './schemas/listing';
+export * from './schemas/product';
+export * from './schemas/product-input';
+export * from './schemas/saved-sizes';
+export * from './schemas/wishlist';
 
 export * from './rules/delivery-date';
 export * from './rules/order-links';

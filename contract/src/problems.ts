@@ -14,6 +14,8 @@ export const PROBLEM_STATUS = {
   unavailable: 503,
 
   // Catalogue
+  wishlist_full: 409,
+  too_many_people: 409,
 
   // Accounts
   wrong_code: 400,

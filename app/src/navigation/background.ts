@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
+import { BagQueueRunner } from '../screens/bag/BagQueueRunner';
+import { UnseenOrderOpener } from '../screens/checkout/UnseenOrderOpener';
 
 /**
  * Components that draw nothing and run for as long as the app does, such as one that replays
  * offline edits. They mount once navigation is ready, and are part of the web's first load.
  */
-export const backgroundTasks: ComponentType[] = [];
+export const backgroundTasks: ComponentType[] = [BagQueueRunner, UnseenOrderOpener];

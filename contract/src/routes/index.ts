@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { catalogueRoutes } from './catalogue';
 import { checkoutRoutes } from './checkout';
 import { shopRoutes } from './shop';
 
@@ -9,6 +10,7 @@ export type { Access, RouteSpec, RouteTable } from './route-spec';
 export const routes = {
   ...shopRoutes,
   ...accountRoutes,
+  ...catalogueRoutes,
   ...checkoutRoutes,
 };
 

@@ -4,12 +4,14 @@ import { signInRoutes } from '../modules/accounts/sign-in-routes';
 import { addressRoutes } from '../modules/addresses/routes';
 import { bagRoutes } from '../modules/bag/routes';
 import { orderRoutes } from '../modules/orders/routes';
+import { mapRoutes } from '../modules/map/routes';
 import { shopInfoRoutes } from '../modules/shop-info/routes';
 import type { Shop } from '../shop';
 import type { Route } from './route';
 
 export const apiRoutes: ((route: Route, shop: Shop) => void)[] = [
   shopInfoRoutes,
+  mapRoutes,
   // Accounts
   signInRoutes,
   accountRoutes,

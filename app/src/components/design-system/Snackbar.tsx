@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { describeProblem } from '../../i18n/describe-problem';
 import { createStore, useStore } from '../../services/store';
 import { colours, columnWidths, gutter, radius, shadows, sizes, space } from '../../theme';
 import { MotionView, useEffectStyle } from './animation';
@@ -46,6 +47,11 @@ function SnackCard({ message, action }: Snack): ReactElement {
       )}
     </MotionView>
   );
+}
+
+/** Says why a call failed. */
+export function showProblem(error: unknown): void {
+  showSnackbar(describeProblem(error));
 }
 
 export function SnackbarHost(): ReactElement {

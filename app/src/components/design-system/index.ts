@@ -19,7 +19,7 @@ export { RichText } from './RichText';
 export { Select } from './Select';
 export { Sheet } from './Sheet';
 export { Skeleton, SkeletonRows } from './Skeleton';
-export { showSnackbar, SnackbarHost } from './Snackbar';
+export { showProblem, showSnackbar, SnackbarHost } from './Snackbar';
 export { Row, Stack } from './Stack';
 export { Stepper } from './Stepper';
 export { Tappable, type TappableProps } from './Tappable';

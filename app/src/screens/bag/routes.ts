@@ -1,11 +1,14 @@
 import type { ScreenTable } from '../../navigation/screen-entry';
-
-const unbuilt = () => import('../../navigation/UnbuiltScreen').then(m => m.UnbuiltScreen);
+import { useBagCount } from '../../services/bag';
 
 export type BagParams = {
   Bag: undefined;
 };
 
 export const bagScreens: ScreenTable<BagParams> = {
-  Bag: { link: 'bag', load: unbuilt },
+  Bag: {
+    link: 'bag',
+    load: () => import('./BagScreen').then(m => m.BagScreen),
+    useCount: useBagCount,
+  },
 };
