@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { filedMailPaths } from '../../mail/mail-folder';
 import { queueMail } from '../../mail/outbox';
+import { byCard, checkOut, withLine } from '../../testing/test-checkout';
+import { addGoods } from '../../testing/test-goods';
 import { startTestShop } from '../../testing/test-shop';
 import { signInByCode } from '../../testing/test-sign-in';
 
@@ -64,6 +66,32 @@ test('after deletion no table or mail holds the member, and their tokens get 401
     isNewMember: true,
     member: { displayName: '' },
   });
+});
+
+test('only an open order keeps the address, and only until it closes', async () => {
+  const { variantId } = await addGoods(t);
+  const buy = async (shopper, token) =>
+    checkOut(await withLine(shopper, variantId), { email, address, ...byCard(token) });
+  const { client } = await signInByCode(t, email);
+  const declined = await buy(client, 'test_declined');
+  const open = [await buy(client, 'test_ok'), await buy(t.guest(), 'test_ok')];
+  expect([declined, ...open].map(({ status }) => status)).toEqual(['failed', 'paid', 'paid']);
+  await t.sweep();
+
+  await client.ok('DELETE /me');
+
+  expect(await placesHolding(new RegExp(email))).toEqual([]);
+  expect(await placesHolding(personal)).toEqual(['orders']);
+  const ids = open.map(({ id }) => id);
+  await t.shop.db
+    .updateTable('orders')
+    .set({ status: 'delivered' })
+    .where('id', 'in', ids)
+    .execute();
+  await t.sweep();
+  expect(await placesHolding(personal)).toEqual([]);
+  const again = await signInByCode(t, email);
+  expect((await again.client.ok('GET /orders')).items).toEqual([]);
 });
 
 test('of two admins who leave at once, one stays', async () => {
