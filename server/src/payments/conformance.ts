@@ -49,32 +49,25 @@ const books = (intent: Intent | null): unknown[] => [
   intent?.refundedMinor,
 ];
 
+const check = (name: string, run: GatewayCheck['run']): GatewayCheck => ({ name, run });
+
 /** The rules on which "charged exactly once" rests. They work under any test runner. */
 export const gatewayChecks: readonly GatewayCheck[] = [
-  {
-    name: 'offers the sample method',
-    async run(gateway, { region, method }) {
-      ok(gateway.methods(region).some(({ id }) => id === method));
-    },
-  },
-  {
-    name: 'charges a good card the amount asked',
-    async run(gateway, samples) {
-      const orderId = await charged(gateway, samples);
-      deepStrictEqual(books(await gateway.status(orderId)), ['succeeded', AMOUNT, 0]);
-    },
-  },
-  {
-    name: 'reports a decline as a status, not an error',
-    async run(gateway, samples) {
-      const request = await requestFor(samples, 'decline');
-      equal((await gateway.createIntent(request)).status, 'declined');
-      equal((await gateway.status(request.orderId))?.status, 'declined');
-    },
-  },
-  {
-    name: 'makes one intent for an order, however often and whenever it is asked',
-    async run(gateway, samples) {
+  check('offers the sample method', async (gateway, { region, method }) => {
+    ok(gateway.methods(region).some(({ id }) => id === method));
+  }),
+  check('charges a good card the amount asked', async (gateway, samples) => {
+    const orderId = await charged(gateway, samples);
+    deepStrictEqual(books(await gateway.status(orderId)), ['succeeded', AMOUNT, 0]);
+  }),
+  check('reports a decline as a status, not an error', async (gateway, samples) => {
+    const request = await requestFor(samples, 'decline');
+    equal((await gateway.createIntent(request)).status, 'declined');
+    equal((await gateway.status(request.orderId))?.status, 'declined');
+  }),
+  check(
+    'makes one intent for an order, however often and whenever it is asked',
+    async (gateway, samples) => {
       const request = await requestFor(samples, 'success');
       // A gateway may turn away a repeat while the first call is still running.
       const racing = await Promise.allSettled([1, 2, 3].map(() => gateway.createIntent(request)));
@@ -82,35 +75,26 @@ export const gatewayChecks: readonly GatewayCheck[] = [
       const { id } = await gateway.createIntent(request);
       deepStrictEqual(new Set(ids), new Set([id]));
     },
-  },
-  {
-    name: 'answers null for an order that it has never seen',
-    async run(gateway) {
-      equal(await gateway.status(randomUUID()), null);
-      equal(await gateway.cancel(randomUUID()), null);
-    },
-  },
-  {
-    name: 'names the page of a challenge, and once cancelled stays so',
-    async run(gateway, samples) {
-      const request = await requestFor(samples, 'challenge');
-      equal((await gateway.createIntent(request)).status, 'pending');
-      ok((await gateway.status(request.orderId))?.pageUrl);
-      equal((await gateway.cancel(request.orderId))?.status, 'cancelled');
-      equal((await gateway.cancel(request.orderId))?.status, 'cancelled');
-      equal((await gateway.createIntent(request)).status, 'cancelled');
-    },
-  },
-  {
-    name: 'does not cancel a payment that has succeeded',
-    async run(gateway, samples) {
-      const orderId = await charged(gateway, samples);
-      deepStrictEqual(books(await gateway.cancel(orderId)), ['succeeded', AMOUNT, 0]);
-    },
-  },
-  {
-    name: 'refunds in parts, once for each refund id, and never more than was paid',
-    async run(gateway, samples) {
+  ),
+  check('answers null for an order that it has never seen', async gateway => {
+    equal(await gateway.status(randomUUID()), null);
+    equal(await gateway.cancel(randomUUID()), null);
+  }),
+  check('names the page of a challenge, and once cancelled stays so', async (gateway, samples) => {
+    const request = await requestFor(samples, 'challenge');
+    equal((await gateway.createIntent(request)).status, 'pending');
+    ok((await gateway.status(request.orderId))?.pageUrl);
+    equal((await gateway.cancel(request.orderId))?.status, 'cancelled');
+    equal((await gateway.cancel(request.orderId))?.status, 'cancelled');
+    equal((await gateway.createIntent(request)).status, 'cancelled');
+  }),
+  check('does not cancel a payment that has succeeded', async (gateway, samples) => {
+    const orderId = await charged(gateway, samples);
+    deepStrictEqual(books(await gateway.cancel(orderId)), ['succeeded', AMOUNT, 0]);
+  }),
+  check(
+    'refunds in parts, once for each refund id, and never more than was paid',
+    async (gateway, samples) => {
       const orderId = await charged(gateway, samples);
       const part = { orderId, refundId: randomUUID(), amountMinor: 2000 };
       await gateway.refund(part);
@@ -120,16 +104,13 @@ export const gatewayChecks: readonly GatewayCheck[] = [
       await gateway.refund({ orderId, refundId: randomUUID(), amountMinor: 3000 });
       deepStrictEqual(books(await gateway.status(orderId)), ['succeeded', AMOUNT, AMOUNT]);
     },
-  },
-  {
-    name: 'reads its own notices, and none that is unsigned or altered',
-    async run(gateway, samples) {
-      const orderId = await charged(gateway, samples);
-      const { body, headers } = await samples.notice(orderId);
-      equal((await gateway.readNotice({ body, headers }))?.orderId, orderId);
-      equal(await gateway.readNotice({ body, headers: {} }), null);
-      const altered = Buffer.concat([body, Buffer.from(' ')]);
-      equal(await gateway.readNotice({ body: altered, headers }), null);
-    },
-  },
+  ),
+  check('reads its own notices, and none that is unsigned or altered', async (gateway, samples) => {
+    const orderId = await charged(gateway, samples);
+    const { body, headers } = await samples.notice(orderId);
+    equal((await gateway.readNotice({ body, headers }))?.orderId, orderId);
+    equal(await gateway.readNotice({ body, headers: {} }), null);
+    const altered = Buffer.concat([body, Buffer.from(' ')]);
+    equal(await gateway.readNotice({ body: altered, headers }), null);
+  }),
 ];
