@@ -50,3 +50,15 @@ export const savedAddressSchema = addressSchema.safeExtend({
   isDefault: z.boolean(),
 });
 export type SavedAddress = z.infer<typeof savedAddressSchema>;
+
+export type AddressFaults = Partial<Record<AddressField, 'missing' | 'invalid'>>;
+
+/** What the server would refuse, field by field, for a form to put into words. */
+export function addressFaults(address: Address): AddressFaults {
+  const faults: AddressFaults = {};
+  for (const { path } of addressSchema.safeParse(address).error?.issues ?? []) {
+    const field = path[0] as AddressField;
+    faults[field] = address[field]?.trim() ? 'invalid' : 'missing';
+  }
+  return faults;
+}

@@ -1,9 +1,6 @@
 import { expect, test } from 'vitest';
-import { addressSchema } from '../../schemas/address';
+import { addressFaults } from '../../schemas/address';
 import { addressFormOf, addressLines, tidyPostcode } from '../address-forms';
-
-const addressFaults = address =>
-  addressSchema.safeParse(address).error?.issues.map(({ path }) => path.join()) ?? [];
 
 test.each([
   ['GB', ' sw1a1aa', 'SW1A 1AA'],
@@ -24,13 +21,13 @@ test.each('AT AU BE CA CH DE DK ES FI FR GB IE IT JP NL NO NZ PL PT SE US'.split
   country => {
     const postcode = addressFormOf(country).postcode.example;
     expect(tidyPostcode(postcode, country)).toBe(postcode);
-    expect(addressFaults({ name: 'a', line1: 'b', city: 'c', postcode, country })).toEqual([]);
+    expect(addressFaults({ name: 'a', line1: 'b', city: 'c', postcode, country })).toEqual({});
   },
 );
 
 test('a form learns of every fault at once', () => {
   const address = { name: '', line1: 'b', city: ' ', postcode: '12', country: 'GB' };
-  expect(addressFaults(address)).toEqual(['name', 'city', 'postcode']);
+  expect(addressFaults(address)).toEqual({ name: 'missing', city: 'missing', postcode: 'invalid' });
 });
 
 test("an envelope follows its country's order", () => {
