@@ -13,6 +13,7 @@ const banImports = (...patterns) => ({
   '@typescript-eslint/no-restricted-imports': ['error', { patterns }],
 });
 const banGlobals = (...lists) => ({ 'no-restricted-globals': ['error', ...lists.flat()] });
+const banSyntax = (...lists) => ({ 'no-restricted-syntax': ['error', ...lists.flat()] });
 const inApp = [house.notFromServer, house.contractByName, house.noWholeLibraries];
 
 export default defineConfig(
@@ -24,7 +25,7 @@ export default defineConfig(
       eqeqeq: ['error', 'smart'],
       '@typescript-eslint/no-unused-vars': [
         'error',
-        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+        { argsIgnorePattern: '^_', varsIgnorePattern: '^_$', ignoreRestSiblings: true },
       ],
     },
   },
@@ -38,9 +39,8 @@ export default defineConfig(
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['{contract,server,app}/src/**/*.{ts,tsx}'],
-    // A route table's loaders take their types from the screens that they import.
-    ignores: [...TESTS, 'app/src/screens/*/routes.ts'],
-    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+    ignores: TESTS,
+    rules: banSyntax(house.noInferredReturns),
   },
 
   { files: ['server/src/**/*.ts'], rules: banImports(house.notFromApp, house.contractByName) },
@@ -76,7 +76,7 @@ export default defineConfig(
     files: ['app/src/**/*.{ts,tsx}'],
     ignores: [...TESTS, 'app/src/theme/**'],
     rules: {
-      'no-restricted-syntax': ['error', ...house.noColourLiterals, ...house.noLiteralWording],
+      ...banSyntax(house.noInferredReturns, house.noColourLiterals, house.noLiteralWording),
       ...banGlobals(house.notOnPhones, house.noHttpGlobals),
     },
   },

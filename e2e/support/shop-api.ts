@@ -10,7 +10,7 @@ const dataFile = (...parts) => join(process.env.E2E_DATA_DIR, ...parts);
 export const newEmail = () => `${randomUUID()}@example.com`;
 
 /** `api('PUT /bag/lines/abc', { quantity: 1 })` gives the answer's body, and throws on a refusal. */
-export function apiClient(token?: string) {
+export function apiAs(token?: string) {
   return async (route: string, body?: unknown, headers = {}) => {
     const [method, path] = route.split(' ');
     const response = await fetch(`${process.env.E2E_URL}/api/v1${path}`, {
@@ -63,17 +63,17 @@ export async function readSignInCode(email: string) {
 }
 
 async function sessionOf(token: string) {
-  const api = apiClient(token);
+  const api = apiAs(token);
   return { token, api, ...(await api('GET /me')) };
 }
 
 /** Each of these three gives `{ token, api, region, member }`. */
 export async function newGuest(region = 'GB') {
-  return sessionOf((await apiClient()('POST /auth/guest', { region })).token);
+  return sessionOf((await apiAs()('POST /auth/guest', { region })).token);
 }
 
 export async function newMember({ email = newEmail(), region = 'GB' } = {}) {
-  const api = apiClient();
+  const api = apiAs();
   for (const name of await outbox()) {
     const raw = await readFile(dataFile('outbox', name), 'utf8');
     if (raw.includes(email)) alreadyRead.add(name);

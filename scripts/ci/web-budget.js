@@ -21,8 +21,8 @@ try {
   });
   await page.goto(shop.url);
   await page.getByTestId('onboarding-button-skip').click();
-  await page.getByRole('main').getByRole('heading').first().waitFor();
   await page.getByTestId('dock-tab-shop').waitFor();
+  await page.reload({ waitUntil: 'networkidle' });
 
   const sizes = [...scripts].map(path => statSync(fromRoot(`dist/web${path}.gz`)).size);
   const total = sizes.reduce((sum, size) => sum + size);

@@ -76,3 +76,10 @@ export const noLiteralWording = [
   `${SHOWN} > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${WORDS}]`,
   `${SHOWN} > TemplateLiteral > TemplateElement[value.cooked=${WORDS}]`,
 ].map(selector => ({ selector, message: 'Take wording from the translation files.' }));
+
+const EXPORTED = ':matches(ExportNamedDeclaration, ExportDefaultDeclaration)';
+const UNTYPED = ':function:not([returnType])';
+export const noInferredReturns = [
+  `${EXPORTED} > ${UNTYPED}`,
+  `${EXPORTED} > VariableDeclaration > VariableDeclarator:not([id.typeAnnotation]) > ${UNTYPED}`,
+].map(selector => ({ selector, message: 'An exported function states its return type.' }));
