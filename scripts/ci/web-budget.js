@@ -12,8 +12,11 @@ const browser = await chromium.launch({ executablePath: findChromium() });
 const shop = await startDemo(process.execPath, [fromRoot('dist/server/main.js')]);
 try {
   const page = await browser.newPage({ viewport: { width: 390, height: 844 } });
-  // What the app fetches ahead while idle holds nobody up.
-  await page.addInitScript('window.requestIdleCallback = () => 0');
+  // The app fetches other screens ahead after a pause. That holds nobody up, so it is left out.
+  await page.addInitScript(() => {
+    const { setTimeout } = globalThis;
+    globalThis.setTimeout = (work, ms, ...args) => (ms >= 1000 ? 0 : setTimeout(work, ms, ...args));
+  });
   const scripts = new Set();
   page.on('request', request => {
     const { pathname } = new URL(request.url());
