@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { auditBooks, checkBooksOf } from './support/books';
+import { closeBooks, checkBooksOf } from './support/books';
 import { Buyers, CARD } from './support/buyers';
 import type { Drill } from './support/drill';
 import { Site } from './support/site';
@@ -12,13 +12,13 @@ export const backup: Drill = {
   size: 300,
   async run(trial) {
     const site = await Site.open(trial);
-    const buyers = await Buyers.gather(site, trial.seed);
+    const buyers = new Buyers(site, trial.seed);
     await buyers.start(8);
     await buyers.untilMoreOrders(trial.size);
     const first = join(site.folder, 'first.tar.gz');
     const ordersBefore = [...buyers.acknowledged.values()];
     await site.command('backup', first);
-    await auditBooks(trial, site, buyers);
+    await closeBooks(trial, site, buyers);
 
     for (const engine of ['embedded', 'postgres'] as const) {
       const copy = await Site.prepare({ ...trial, engine });
@@ -27,8 +27,9 @@ export const backup: Drill = {
       await copy.command('backup', second);
       assert((await readFile(second)).equals(await readFile(first)), 'The archives differ.');
 
+      copy.variantIds = site.variantIds;
       await copy.start();
-      const newcomers = await Buyers.gather(copy, trial.seed);
+      const newcomers = new Buyers(copy, trial.seed);
       assert.equal((await newcomers.buy(await newcomers.newGuest(), CARD)).status, 'paid');
       await copy.stop();
       await checkBooksOf(copy, ordersBefore);

@@ -3,7 +3,7 @@ import { rm, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { runCommand, scratchFolder } from '../server/src/testing/shop-process';
-import { auditBooks } from './support/books';
+import { closeBooks } from './support/books';
 import { Buyers } from './support/buyers';
 import { until, run, type Drill, type Trial } from './support/drill';
 import { Site } from './support/site';
@@ -24,7 +24,7 @@ export const diskFull: Drill = {
   async run(trial) {
     const disk = await mountSmallDisk(trial);
     const site = await Site.open(trial, {}, disk);
-    const buyers = await Buyers.gather(site, trial.seed);
+    const buyers = new Buyers(site, trial.seed);
     const ballast = join(disk, 'ballast');
     await buyers.start(8);
     for (let fillings = 0; fillings < trial.size; fillings++) {
@@ -42,6 +42,6 @@ export const diskFull: Drill = {
       await rm(ballast);
     }
     await buyers.untilMoreOrders(50);
-    await auditBooks(trial, site, buyers);
+    await closeBooks(trial, site, buyers);
   },
 };

@@ -6,7 +6,7 @@ import { systemClock } from '../server/src/clock';
 import { openTestDatabase } from '../server/src/db/test-database';
 import { TestGateway } from '../server/src/payments/test-gateway/test-gateway';
 import { scratchFolder } from '../server/src/testing/shop-process';
-import { auditBooks } from './support/books';
+import { closeBooks } from './support/books';
 import { Buyers, CARD } from './support/buyers';
 import { until, type Drill, type Trial } from './support/drill';
 import { Site } from './support/site';
@@ -57,7 +57,7 @@ export const gatewayHang: Drill = {
       PAYMENT_GATEWAY: bank.module,
       PAYMENT_TIMEOUT_MS: '1000',
     });
-    const buyers = await Buyers.gather(site, trial.seed);
+    const buyers = new Buyers(site, trial.seed);
     await buyers.start(8, 100);
 
     async function orderWhileHanging(hangs: Bank['hangs']) {
@@ -77,6 +77,6 @@ export const gatewayHang: Drill = {
     const statusOfCharged = await orderWhileHanging('after acting');
     await buyers.finish();
     await until('the charged order is paid', async () => (await statusOfCharged()) === 'paid', 120);
-    await auditBooks(trial, site, buyers);
+    await closeBooks(trial, site, buyers);
   },
 };

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { auditBooks } from './support/books';
+import { closeBooks } from './support/books';
 import { Buyers } from './support/buyers';
 import { Dice } from './support/dice';
 import type { Drill } from './support/drill';
@@ -11,7 +11,7 @@ export const kill: Drill = {
   size: 50,
   async run(trial) {
     const site = await Site.open(trial);
-    const buyers = await Buyers.gather(site, trial.seed);
+    const buyers = new Buyers(site, trial.seed);
     const dice = new Dice(trial.seed);
     await buyers.start(8);
     for (let kills = 1; kills <= trial.size; kills++) {
@@ -21,6 +21,6 @@ export const kill: Drill = {
       await site.start();
       if (kills % 10 === 0) trial.say(`${kills} kills, ${buyers.acknowledged.size} orders`);
     }
-    await auditBooks(trial, site, buyers);
+    await closeBooks(trial, site, buyers);
   },
 };

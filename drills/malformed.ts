@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 import type { TestClient } from '../server/src/testing/test-client';
+import { addGoods } from '../server/src/testing/test-goods';
 import { startTestShop, type TestShop } from '../server/src/testing/test-shop';
 import { Dice } from './support/dice';
 import type { Drill } from './support/drill';
@@ -61,6 +62,7 @@ export const malformed: Drill = {
     const dice = new Dice(trial.seed);
     const maker = new ValueMaker(dice);
     maker.learn({ region: 'GB', country: 'GB', postcode: 'N1 9GU', method: 'card' }, '');
+    maker.learn(await addGoods(t, { stock: { warehouse: 5000 } }), '');
     const callerFor = callerPicker(t, dice);
     const faults = new Map<string, string>();
 

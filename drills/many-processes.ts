@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { auditBooks } from './support/books';
+import { closeBooks } from './support/books';
 import { Buyers } from './support/buyers';
 import type { Drill } from './support/drill';
 import { Site } from './support/site';
@@ -13,7 +13,7 @@ export const manyProcesses: Drill = {
     const twins = [site.twin(trial), site.twin(trial)];
     const sites = [site, ...twins];
     await Promise.all(sites.map(each => each.start(['demo', '--empty'])));
-    await site.importCatalogue();
+    await site.addGoods();
 
     const statuses: number[] = [];
     for (const each of [...sites, ...sites]) {
@@ -23,11 +23,11 @@ export const manyProcesses: Drill = {
     }
     assert.deepEqual(statuses, [202, 202, 202, 202, 202, 429]);
 
-    const crowds = await Promise.all(sites.map((each, n) => Buyers.gather(each, trial.seed + n)));
+    const crowds = sites.map((each, n) => new Buyers(each, trial.seed + n));
     await Promise.all(crowds.map(buyers => buyers.start(4)));
     await Promise.all(crowds.map(buyers => buyers.untilMoreOrders(trial.size)));
     await Promise.all(crowds.map(buyers => buyers.finish()));
     await Promise.all(twins.map(twin => twin.stop()));
-    await auditBooks(trial, site, ...crowds);
+    await closeBooks(trial, site, ...crowds);
   },
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { auditBooks } from './support/books';
+import { closeBooks } from './support/books';
 import { Buyers } from './support/buyers';
 import type { Drill } from './support/drill';
 import { Site } from './support/site';
@@ -11,7 +11,7 @@ export const postgresRestart: Drill = {
   size: 6,
   async run(trial) {
     const site = await Site.open(trial);
-    const buyers = await Buyers.gather(site, trial.seed);
+    const buyers = new Buyers(site, trial.seed);
     await buyers.start(8);
     for (let restarts = 0; restarts < trial.size; restarts++) {
       await buyers.untilMoreOrders(30);
@@ -24,6 +24,6 @@ export const postgresRestart: Drill = {
     await buyers.untilMoreOrders(30);
     await site.ok('GET /health');
     assert(!buyers.outages.has('no answer'), 'A request was left without an answer.');
-    await auditBooks(trial, site, buyers);
+    await closeBooks(trial, site, buyers);
   },
 };

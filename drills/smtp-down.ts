@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
-import { auditBooks } from './support/books';
+import { closeBooks } from './support/books';
 import { Buyers } from './support/buyers';
 import { until, type Drill, type Trial } from './support/drill';
 import { freePort } from '../scripts/test/scratch-postgres.js';
@@ -37,7 +37,7 @@ async function openLiveShop(trial: Trial, smtpPort: number): Promise<Site> {
     ...['init', '--name', 'Fell', '--admin', ADMIN, '--address', '1 Mill Lane, Kendal'],
     ...['--region', 'GB', '--currency', 'GBP', '--time-zone', 'Europe/London'],
   );
-  await site.importCatalogue();
+  await site.addGoods();
   await site.start();
   return site;
 }
@@ -49,7 +49,7 @@ export const smtpDown: Drill = {
   async run(trial) {
     const port = await freePort();
     const site = await openLiveShop(trial, port);
-    const buyers = await Buyers.gather(site, trial.seed);
+    const buyers = new Buyers(site, trial.seed);
     await site.ok('POST /auth/code', { body: { email: ADMIN } });
     for (let orders = 0; orders < trial.size; orders++) {
       await buyers.buy(await buyers.newGuest(), { method: 'payOnDelivery' });
@@ -64,7 +64,7 @@ export const smtpDown: Drill = {
     const code = signInCodeIn(mailTo(ADMIN).join());
     await site.ok('POST /auth/sign-in', { body: { email: ADMIN, code, region: 'GB' } });
 
-    await auditBooks(trial, site, buyers);
+    await closeBooks(trial, site, buyers);
     assert.equal(inbox.length, emails.length, 'A mail was sent twice.');
     assert.doesNotMatch(log(), new RegExp(`@example|Sam Lee|High St|\\b${code}\\b`));
     trial.say(`${inbox.length} mails arrived once each, and the log holds nothing of theirs`);

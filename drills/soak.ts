@@ -5,28 +5,32 @@ import { IMAGE_WIDTHS } from '@shop/contract';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import range from 'lodash/range.js';
-import { auditBooks } from './support/books';
+import { closeBooks } from './support/books';
 import { Buyers } from './support/buyers';
-import { PRODUCT_KINDS, SIZES } from './support/catalogue';
 import { Dice } from './support/dice';
 import { run, type Drill, type Trial } from './support/drill';
 import { Site } from './support/site';
 
 const MOST_LOG_MB = 112;
 const SAMPLES = 120;
+const WORDS = ['running', 'trail', 'jacket', 'shoes', 'tights', 'training', 'socks', 'tennis'];
+const GENDERS = ['women', 'men', 'kids'];
 
 async function megabytes(command: string, ...args: string[]): Promise<number> {
   return Math.round(parseInt((await run(command, args)).stdout) / 1024);
 }
 
 /** Searches and filters vary, so that every cache keeps meeting new keys. */
-async function browseOnce(site: Site, buyers: Buyers, dice: Dice): Promise<void> {
-  const word = dice.pick(PRODUCT_KINDS.join(' ').split(' '));
+async function browseOnce(site: Site, dice: Dice): Promise<void> {
+  const word = dice.pick(WORDS);
   const typo = word.replace(/.$/, dice.below(1296).toString(36));
-  await site.ok(`GET /products?region=GB&size=${dice.pick(SIZES)}&maxPrice=${dice.below(20_000)}`);
   await site.ok(`GET /products?region=GB&q=${dice.pick([word, typo])}`);
-  const product = await site.ok(`GET /products/${dice.pick(buyers.productIds)}?region=GB`);
+  const { items } = await site.ok<{ items: { id: string }[] }>(
+    `GET /products?region=GB&gender=${dice.pick(GENDERS)}&minPrice=${dice.below(4000)}`,
+  );
+  const product = await site.ok(`GET /products/${dice.pick(items).id}?region=GB`);
   const picture = /\w{32}\.webp/.exec(JSON.stringify(product))?.[0];
+  if (!picture) return;
   const answer = await fetch(`${site.address}/media/${picture}?w=${dice.pick(IMAGE_WIDTHS)}`);
   await answer.arrayBuffer();
   assert.equal(answer.status, 200);
@@ -60,14 +64,18 @@ export const soak: Drill = {
   engines: ['embedded', 'postgres'],
   size: 600,
   async run(trial) {
-    const site = await Site.open(trial, { LOG_LEVEL: 'info' });
-    const buyers = await Buyers.gather(site, trial.seed);
+    const site = await Site.prepare(trial, { LOG_LEVEL: 'info' });
+    await site.start(['demo']);
+    await site.stop();
+    await site.addGoods();
+    await site.start();
+    const buyers = new Buyers(site, trial.seed);
     const dice = new Dice(trial.seed);
     const load = { running: true, browsed: 0 };
     await buyers.start(4, 150);
     const browsers = range(4).map(async () => {
-      for (; load.running; load.browsed += 4) {
-        await browseOnce(site, buyers, dice);
+      for (; load.running; load.browsed++) {
+        await browseOnce(site, dice);
         await sleep(60);
       }
     });
@@ -75,9 +83,11 @@ export const soak: Drill = {
     const [memory] = await Promise.all([watching, ...browsers]);
     const logFolder = join(site.env.DATA_DIR, 'database', 'pg_wal');
     const logMb = site.cluster ? 0 : await megabytes('du', '-sk', logFolder);
-    trial.say(`${load.browsed} browsing requests; memory by fifths: ${memory.join(', ')} MB`);
+    trial.say(
+      `${load.browsed} visits of a search, a list, a product and its picture; memory by fifths: ${memory.join(', ')} MB`,
+    );
 
-    await auditBooks(trial, site, buyers);
+    await closeBooks(trial, site, buyers);
     const [, , settled = 0, , last = 0] = memory;
     assert(last <= settled * 1.1, 'Memory kept growing.');
     if (!site.cluster) await checkFolder(trial, site, logMb);

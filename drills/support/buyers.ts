@@ -27,26 +27,13 @@ export class Buyers {
   private workers: Promise<void>[] = [];
   private failure?: unknown;
   private stopping = false;
+  private readonly dice: Dice;
 
-  private constructor(
+  constructor(
     private readonly site: Site,
-    private readonly dice: Dice,
-    readonly productIds: string[],
-    private readonly variantIds: string[],
-  ) {}
-
-  static async gather(site: Site, seed: number): Promise<Buyers> {
-    const productIds = await until('the catalogue is listed', async () => {
-      const { items } = await site.ok<{ items: { id: string }[] }>('GET /products?region=GB');
-      return items.length > 0 ? items.map(({ id }) => id) : undefined;
-    });
-    const products = await Promise.all(
-      productIds.map(id =>
-        site.ok<{ variants: { id: string }[] }>(`GET /products/${id}?region=GB`),
-      ),
-    );
-    const variantIds = products.flatMap(({ variants }) => variants.map(({ id }) => id));
-    return new Buyers(site, new Dice(seed), productIds, variantIds);
+    seed: number,
+  ) {
+    this.dice = new Dice(seed);
   }
 
   /** Half are members, who spend their points; the others are a new guest each time. */
@@ -81,7 +68,7 @@ export class Buyers {
   async buy(token: string, payment: object, points = 0): Promise<Order> {
     for (let lines = 1 + this.dice.below(2); lines > 0; lines--) {
       const body = { quantity: 1 + this.dice.below(2) };
-      await this.insist(`PUT /bag/lines/${this.dice.pick(this.variantIds)}`, { token, body });
+      await this.insist(`PUT /bag/lines/${this.dice.pick(this.site.variantIds)}`, { token, body });
     }
     const choice = { fulfilment: 'delivery', points };
     const quote = await this.insist<Quote>('POST /checkout/quote', { token, body: choice });

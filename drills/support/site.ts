@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { API_PREFIX, type Problem } from '@shop/contract';
+import range from 'lodash/range.js';
 import { systemClock } from '../../server/src/clock';
 import { openDatabase } from '../../server/src/db/database';
 import { unlessMissing } from '../../server/src/files';
@@ -14,9 +15,11 @@ import {
   ShopProcess,
   type Environment,
 } from '../../server/src/testing/shop-process';
-import { catalogueCsv, writePicture } from './catalogue';
+import { addGoods } from '../../server/src/testing/test-goods';
 import { until, type Trial } from './drill';
 import { startCluster, type Cluster } from './postgres-cluster';
+
+export const OPENING_STOCK = 90_000;
 
 export interface Call {
   token?: string;
@@ -34,6 +37,8 @@ export interface Answer<T> {
 export class Site {
   server?: ShopProcess;
   address = '';
+  /** What buyers choose from. */
+  variantIds: string[] = [];
 
   private constructor(
     readonly folder: string,
@@ -53,24 +58,31 @@ export class Site {
     return site;
   }
 
-  /** A demo shop that is being served, with a small catalogue that will not sell out. */
+  /** A demo shop that is being served, with a few goods that will not sell out. */
   static async open(trial: Trial, env?: Environment, disk?: string): Promise<Site> {
     const site = await Site.prepare(trial, env, disk);
     await site.start(['demo', '--empty']);
-    await site.importCatalogue();
+    await site.stop();
+    await site.addGoods();
+    await site.start();
     return site;
   }
 
-  async importCatalogue(): Promise<void> {
-    const [file, images] = [join(this.folder, 'catalogue.csv'), join(this.folder, 'images')];
-    await mkdir(images);
-    await Promise.all([writeFile(file, catalogueCsv()), writePicture(images)]);
-    await this.command('import', file, '--region', 'GB', '--images', images, '--publish');
+  /** Few variants, so that buyers meet on the same stock rows, at prices that round awkwardly. */
+  addGoods(): Promise<void> {
+    const terms = { sizes: ['S', 'M', 'L'], stock: { warehouse: OPENING_STOCK } };
+    return this.inspect(async shop => {
+      for (const n of range(6)) {
+        const goods = await addGoods({ shop }, { ...terms, priceMinor: 999 + n * 1713 });
+        this.variantIds.push(...goods.variantIds);
+      }
+    });
   }
 
   /** The same shop, for another server process to run on. */
   twin(trial: Trial): Site {
     const twin = new Site(this.folder, this.env, this.cluster);
+    twin.variantIds = this.variantIds;
     trial.defer(() => twin.server?.stop('SIGKILL'));
     return twin;
   }
@@ -85,7 +97,7 @@ export class Site {
     assert.equal(ended?.status, 0, `The server did not stop cleanly:\n${ended?.stderr}`);
   }
 
-  /** Opens the stopped shop in this process. */
+  /** Opens the shop in this process. An embedded one must be stopped first. */
   async inspect<T>(look: (shop: Shop) => Promise<T>, clock = systemClock): Promise<T> {
     const settings = readSettings(this.env);
     const database = await openDatabase({ url: settings.databaseUrl, dataDir: settings.dataDir });

@@ -17,9 +17,14 @@ const program = new Command('sportswear-shop')
   .addCommand(backupCommand)
   .addCommand(restoreCommand);
 
+// A failed write is reported by the command that made it, and must not bring a server down.
+process.stdout.on('error', () => undefined);
+
 try {
   await program.parseAsync();
 } catch (error) {
   report(explain(error));
   process.exitCode = 1;
 }
+// An operator's gateway module may keep connections open, which must not keep the process alive.
+process.stdout.write('', () => process.exit());

@@ -23,10 +23,10 @@ export interface Goods {
 }
 
 /** Something to buy: one colourway at 30.00, with 10 of each size in the warehouse. */
-export async function addGoods(t: TestShop, terms: GoodsTerms = {}): Promise<Goods> {
+export async function addGoods(t: Pick<TestShop, 'shop'>, terms: GoodsTerms = {}): Promise<Goods> {
   const { sizes = ['M'], stock = { warehouse: 10 }, drop, ...product } = terms;
   const { db } = t.shop;
-  const now = t.clock.now();
+  const now = t.shop.clock.now();
   const productId = newId();
   await db
     .insertInto('products')

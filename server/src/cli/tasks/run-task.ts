@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request, type IncomingMessage } from 'node:http';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import { systemClock } from '../../clock';
 import { FolderInUse } from '../../db/embedded/folder-in-use';
 import { createLogger } from '../../logger';
@@ -17,9 +18,9 @@ const MOST_TRIES = 240;
 
 const terminal: TaskOutput = {
   report,
-  async print(text) {
-    if (!process.stdout.write(text)) await once(process.stdout, 'drain');
-  },
+  print: promisify((text: string, done: (error?: Error | null) => void) => {
+    process.stdout.write(text, done);
+  }),
 };
 
 async function askServer(name: string, input: unknown): Promise<IncomingMessage | undefined> {
