@@ -1,4 +1,11 @@
+import type { AgeBand, ColourFamily, DropAccess, Gender, ProductStatus, SizeScaleId } from '@shop/contract';
 import type { Generated } from 'kysely';
+
+/** A price that was charged, and the instant at which it last was. */
+export interface PastPrice {
+  priceMinor: number;
+  until: string;
+}
 
 export interface CatalogueTables {
   categories: {
@@ -14,15 +21,19 @@ export interface CatalogueTables {
     handle: string;
     title: string;
     description: string;
-    gender: 'women' | 'men' | 'kids' | 'unisex';
-    ageBands: ('baby' | 'younger' | 'older')[];
+    gender: Gender;
+    ageBands: AgeBand[];
     category: string;
     sportTags: string[];
     interestIds: string[];
     priceMinor: number;
+    reducedMinor: number | null;
+    reducedFrom: Date | null;
+    reducedUntil: Date | null;
     memberExclusive: boolean;
-    status: 'draft' | 'live' | 'archived';
-    liveAt: Date;
+    status: ProductStatus;
+    /** Null only for a product that has never been live. */
+    liveAt: Date | null;
     materials: string;
     fit: string;
     manufacturer: string;
@@ -34,10 +45,13 @@ export interface CatalogueTables {
     id: string;
     productId: string;
     name: string;
-    family: string;
+    /** Null follows the name. */
+    family: ColourFamily | null;
+    swatch: string | null;
     imagePaths: string[];
     alt: string;
     position: number;
+    retired: Generated<boolean>;
   };
   variants: {
     id: string;
@@ -45,10 +59,16 @@ export interface CatalogueTables {
     colourwayId: string;
     sku: string;
     size: string;
-    sizeScale: string;
+    sizeScale: SizeScaleId;
     priceMinor: number | null;
+    compareAtMinor: number | null;
+    /** Its price during the product's reduction, and the lowest of the 30 days before that. */
+    reducedMinor: number | null;
+    priorMinor: number | null;
+    pastPrices: Generated<PastPrice[]>;
     maxPerOrder: number;
     position: number;
+    retired: Generated<boolean>;
   };
   stock: { variantId: string; locationId: string; onHand: number; reserved: Generated<number> };
   stockMoves: {
@@ -78,7 +98,7 @@ export interface CatalogueTables {
     id: string;
     productId: string;
     collectionId: string | null;
-    access: 'all' | 'members' | 'membersEarly';
+    access: DropAccess;
     startsAt: Date;
     memberEarlyAt: Date | null;
     endsAt: Date | null;
@@ -86,4 +106,7 @@ export interface CatalogueTables {
     appOnly: Generated<boolean>;
     version: Generated<number>;
   };
+  colourNames: { region: string; name: string; family: ColourFamily };
+  wishlistItems: { shopperId: string; productId: string; colourwayId: string | null; variantId: string | null; addedAt: Date };
+  people: { id: string; shopperId: string; region: string; nickname: string; sizes: string[]; position: Generated<number> };
 }
