@@ -71,7 +71,7 @@ export async function addGoods(t: Pick<TestShop, 'shop'>, terms: GoodsTerms = {}
     colourwayId: productId,
     sku: size,
     size,
-    sizeScale: '',
+    sizeScale: 'clothing' as const,
     maxPerOrder: 10,
     position,
   }));
