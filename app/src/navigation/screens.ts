@@ -3,6 +3,7 @@ import { checkoutScreens, type CheckoutParams } from '../screens/checkout/routes
 import { dropsScreens, type DropsParams } from '../screens/drops/routes';
 import { eventsScreens, type EventsParams } from '../screens/events/routes';
 import { feedScreens, type FeedParams } from '../screens/feed/routes';
+import { fulfilmentScreens, type FulfilmentParams } from '../screens/fulfilment/routes';
 import { joinScreens, type JoinParams } from '../screens/join/routes';
 import { ordersScreens, type OrdersParams } from '../screens/orders/routes';
 import { productScreens, type ProductParams } from '../screens/product/routes';
@@ -27,6 +28,7 @@ export type ScreenParams = ShopParams &
   RewardsParams &
   ProfileParams &
   OrdersParams &
+  FulfilmentParams &
   StaffParams & { NotFound: undefined };
 
 export type ScreenName = keyof ScreenParams;
@@ -46,6 +48,7 @@ export const screens: ScreenTable<ScreenParams> = {
   ...rewardsScreens,
   ...profileScreens,
   ...ordersScreens,
+  ...fulfilmentScreens,
   ...staffScreens,
   NotFound: {
     link: '*',
