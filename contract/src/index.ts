@@ -5,14 +5,21 @@ export * from './urls';
 export * from './rules/address-forms';
 export * from './rules/geography';
 export * from './rules/locale';
+export * from './rules/membership';
 export * from './rules/money';
 export * from './rules/rich-text';
 export * from './rules/roles';
 
 export * from './schemas/address';
 export * from './schemas/common';
+export * from './schemas/event';
+export * from './schemas/feed';
+export * from './schemas/import';
+export * from './schemas/interest';
 export * from './schemas/member';
+export * from './schemas/reward';
 export * from './schemas/shop';
+export * from './schemas/story';
 
 export * from './rules/colours';
 export * from './rules/drops';

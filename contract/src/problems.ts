@@ -51,6 +51,11 @@ export const PROBLEM_STATUS = {
   // After the order
 
   // Membership
+  too_many_interests: 409,
+  event_full: 409,
+  event_started: 409,
+  /** With `missing`. */
+  too_few_points: 409,
 
   // Staff
 } as const;

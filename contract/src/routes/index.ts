@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { accountRoutes } from './accounts';
 import { catalogueRoutes } from './catalogue';
 import { checkoutRoutes } from './checkout';
+import { membershipRoutes } from './membership';
 import { shopRoutes } from './shop';
 
 export type { Access, RouteSpec, RouteTable } from './route-spec';
@@ -9,6 +10,7 @@ export type { Access, RouteSpec, RouteTable } from './route-spec';
 /** Every route under `API_PREFIX`. Validation, access, OpenAPI and the app's client come from it. */
 export const routes = {
   ...shopRoutes,
+  ...membershipRoutes,
   ...accountRoutes,
   ...catalogueRoutes,
   ...checkoutRoutes,

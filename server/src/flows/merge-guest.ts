@@ -1,10 +1,9 @@
+import { MOST_INTERESTS } from '@shop/contract';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { mergeBags } from '../modules/bag/merge-bags';
 import { handOverOrders, lockPendingOrders } from '../modules/orders/ownership';
 import type { Shop } from '../shop';
-
-const MOST_INTERESTS = 30;
 
 export interface GuestMerge {
   guestId: string;

@@ -4,6 +4,9 @@ import { signInRoutes } from '../modules/accounts/sign-in-routes';
 import { addressRoutes } from '../modules/addresses/routes';
 import { bagRoutes } from '../modules/bag/routes';
 import { orderRoutes } from '../modules/orders/routes';
+import { eventRoutes } from '../modules/events/routes';
+import { interestRoutes } from '../modules/interests/routes';
+import { rewardRoutes } from '../modules/rewards/routes';
 import { mapRoutes } from '../modules/map/routes';
 import { shopInfoRoutes } from '../modules/shop-info/routes';
 import type { Shop } from '../shop';
@@ -23,5 +26,8 @@ export const apiRoutes: ((route: Route, shop: Shop) => void)[] = [
   orderRoutes,
   // After the order
   // Membership
+  interestRoutes,
+  eventRoutes,
+  rewardRoutes,
   // Staff
 ];

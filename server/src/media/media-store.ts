@@ -30,6 +30,11 @@ function pathFor(kind: string, content: Uint8Array | string): string {
   return `${createHash('sha256').update(kind).update(content).digest('hex').slice(0, 32)}.webp`;
 }
 
+/** Where `saveUpload` would keep these bytes. */
+export function uploadPath(bytes: Uint8Array): string {
+  return pathFor('upload', bytes);
+}
+
 export async function openMediaStore(dir: string): Promise<MediaStore> {
   const originalsDir = join(dir, 'originals');
   const cacheDir = join(dir, 'cache');
@@ -69,7 +74,7 @@ export async function openMediaStore(dir: string): Promise<MediaStore> {
       if (bytes.length > MOST_UPLOAD_BYTES) {
         refuse('too_large', `A picture may be ${MOST_UPLOAD_BYTES / 2 ** 20} MB at most.`);
       }
-      const path = pathFor('upload', bytes);
+      const path = uploadPath(bytes);
       if (has(path)) return path;
       const clean = await decoding(() => cleanUpload(bytes));
       await writeWhole(join(originalsDir, path), clean, { durable: true });

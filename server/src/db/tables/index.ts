@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { CatalogueTables } from './catalogue';
+import type { MembershipTables } from './membership';
 import type { OrderTables } from './orders';
 import type { ShopTables } from './shop';
 
-export type Tables = ShopTables & CatalogueTables & AccountTables & OrderTables;
+export type Tables = ShopTables & CatalogueTables & AccountTables & OrderTables & MembershipTables;

@@ -11,6 +11,8 @@ afterAll(() => t.close());
 
 test("a member's follows stay and a guest's fill the room up to thirty", async () => {
   const ids = range(10, 50).map(n => `interest-${n}`);
+  const interests = ids.map(id => ({ id, region: 'GB', kind: 'team', name: id }));
+  await t.shop.db.insertInto('interests').values(interests).execute();
   const follow = (shopper, chosen) =>
     t.shop.db
       .insertInto('follows')
