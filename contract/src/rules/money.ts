@@ -2,6 +2,7 @@ import { localeOf, type RegionLocale } from './locale';
 
 // Building a formatter costs far more than using one, and a grid formats a price for every card.
 const formatters = new Map<string, Intl.NumberFormat>();
+const knownDecimals = new Map<string, number>();
 
 function formatterFor(locale: string, currency: string): Intl.NumberFormat {
   const key = `${locale} ${currency}`;
@@ -13,7 +14,12 @@ function formatterFor(locale: string, currency: string): Intl.NumberFormat {
 
 /** 2 for pounds, 0 for yen. */
 export function currencyDecimals(currency: string): number {
-  return formatterFor('en', currency).resolvedOptions().maximumFractionDigits ?? 2;
+  const decimals =
+    knownDecimals.get(currency) ??
+    formatterFor('en', currency).resolvedOptions().maximumFractionDigits ??
+    2;
+  knownDecimals.set(currency, decimals);
+  return decimals;
 }
 
 /** 100 for pounds, 1 for yen. */

@@ -1,7 +1,6 @@
-import type { Order, OrderRequest, Quote } from '@shop/contract';
+import { WAREHOUSE, type Order, type OrderRequest, type Quote } from '@shop/contract';
 import { newId } from '../ids';
 import { movePoints } from '../modules/points/points-ledger';
-import { WAREHOUSE } from '../modules/stock/stock-moves';
 import type { TestAnswer, TestClient } from './test-client';
 import type { TestShop } from './test-shop';
 

@@ -1,7 +1,11 @@
 import { WAREHOUSE, type ProductInput, type VariantInput } from '@shop/contract';
 import { newId } from '../ids';
 import { readProducts, type StoredProduct } from '../modules/catalogue/read-products';
-import { saveProducts, type SavedProduct, type SaveOptions } from '../modules/catalogue/save-products';
+import {
+  saveProducts,
+  type SavedProduct,
+  type SaveOptions,
+} from '../modules/catalogue/save-products';
 import type { TestShop } from './test-shop';
 
 export interface TestProduct extends Partial<ProductInput> {
@@ -13,7 +17,13 @@ export interface TestProduct extends Partial<ProductInput> {
 }
 
 export function productInput(details: TestProduct = {}): ProductInput {
-  const { colours = ['Black'], sizes = ['M'], stock = { [WAREHOUSE]: 5 }, region: _, ...rest } = details;
+  const {
+    colours = ['Black'],
+    sizes = ['M'],
+    stock = { [WAREHOUSE]: 5 },
+    region: _,
+    ...rest
+  } = details;
   const { handle = newId() } = rest;
   return {
     handle,
@@ -27,13 +37,24 @@ export function productInput(details: TestProduct = {}): ProductInput {
   };
 }
 
-export function saveAll(t: TestShop, inputs: ProductInput[], options: Partial<SaveOptions> = {}): Promise<SavedProduct[]> {
+export function saveAll(
+  t: Pick<TestShop, 'shop'>,
+  inputs: ProductInput[],
+  options: Partial<SaveOptions> = {},
+): Promise<SavedProduct[]> {
   const { db, regions, clock } = t.shop;
-  return db.transaction().execute(trx => saveProducts(trx, { region: regions.get('GB'), now: clock.now(), ...options }, inputs));
+  return db
+    .transaction()
+    .execute(trx =>
+      saveProducts(trx, { region: regions.get('GB'), now: clock.now(), ...options }, inputs),
+    );
 }
 
 /** Saves a live product, or changes the one with this handle, and returns it with its ids. */
-export async function addProduct(t: TestShop, details: TestProduct = {}): Promise<StoredProduct> {
+export async function addProduct(
+  t: Pick<TestShop, 'shop'>,
+  details: TestProduct = {},
+): Promise<StoredProduct> {
   const region = t.shop.regions.get(details.region ?? 'GB');
   const saved = await saveAll(t, [productInput(details)], { region });
   const [product] = await readProducts(t.shop.db, region.code, { ids: saved.map(({ id }) => id) });

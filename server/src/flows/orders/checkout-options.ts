@@ -1,10 +1,14 @@
-import { deliveryDateFor, type CheckoutOptions, type PaymentMethod } from '@shop/contract';
+import {
+  deliveryDateFor,
+  WAREHOUSE,
+  type CheckoutOptions,
+  type PaymentMethod,
+} from '@shop/contract';
 import { readBag, type BagContents } from '../../modules/bag/bag-contents';
 import { availableAt, shortLinesAt } from '../../modules/bag/bag-rules';
 import type { Buyer } from '../../modules/bag/buyer';
 import { lastAcceptedOrder } from '../../modules/orders/order-store';
 import { readPointsBalance } from '../../modules/points/points-ledger';
-import { WAREHOUSE } from '../../modules/stock/stock-moves';
 import { unspentVouchers } from '../../modules/vouchers/vouchers';
 import { paymentMethodsIn } from '../../payments/payment-methods';
 import { findSavedCard } from '../../payments/saved-cards';
@@ -37,7 +41,7 @@ async function remembered({ db }: Shop, { memberId, region }: Buyer): Promise<Re
 export async function checkoutOptions(shop: Shop, buyer: Buyer): Promise<CheckoutOptions> {
   const { region } = buyer;
   const now = shop.clock.now();
-  const [bag, own] = await Promise.all([readBag(shop.db, buyer, now), remembered(shop, buyer)]);
+  const [bag, own] = await Promise.all([readBag(shop, buyer), remembered(shop, buyer)]);
   const { items, pendingOrderId } = bag;
   return {
     ...own,

@@ -11,13 +11,13 @@ import { quoteBag } from './quote-bag';
 import { advancePayment, cancelPayment } from './settle-payment';
 
 export function checkoutRoutes(route: Route, shop: Shop): void {
-  const { db, clock } = shop;
+  const { db } = shop;
 
   route('GET /checkout', call => checkoutOptions(shop, buyerOf(call)));
 
   route('POST /checkout/quote', async call => {
     const buyer = buyerOf(call);
-    const bag = await readBag(db, buyer, clock.now());
+    const bag = await readBag(shop, buyer);
     return (await quoteBag(shop, buyer, bag, call.body)).quote;
   });
 

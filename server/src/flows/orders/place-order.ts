@@ -26,7 +26,7 @@ async function earlierOrder(shop: Shop, placing: Placing): Promise<OrderRow | un
  */
 async function orderFor(shop: Shop, placing: Placing, triesLeft = MOST_TRIES): Promise<OrderRow> {
   try {
-    const bag = await readBag(shop.db, placing.buyer, shop.clock.now());
+    const bag = await readBag(shop, placing.buyer);
     const draft = await draftOrder(shop, placing, bag);
     if (triesLeft === MOST_TRIES) await countLargeOrder(shop, placing.buyer.ip, draft);
     return await reserveOrder(shop, placing, draft);

@@ -1,6 +1,7 @@
 import {
   deliveryDateFor,
   priceOrder,
+  WAREHOUSE,
   type PricedLine,
   type Quote,
   type QuoteRequest,
@@ -14,7 +15,6 @@ import type { Buyer, CallingBuyer } from '../../modules/bag/buyer';
 import { readPointsBalance } from '../../modules/points/points-ledger';
 import type { Promotion } from '../../modules/promotions/promotions';
 import { usablePromotion } from '../../modules/promotions/typed-code';
-import { WAREHOUSE } from '../../modules/stock/stock-moves';
 import { unspentVouchers } from '../../modules/vouchers/vouchers';
 import { refuse, refuseField } from '../../refusal';
 import type { Shop } from '../../shop';

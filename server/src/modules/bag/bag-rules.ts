@@ -1,7 +1,6 @@
-import type { BagLine, LineNotice, ShortLine } from '@shop/contract';
+import { WAREHOUSE, type BagLine, type LineNotice, type ShortLine } from '@shop/contract';
 import sumBy from 'lodash/sumBy.js';
 import { Refusal } from '../../refusal';
-import { WAREHOUSE } from '../stock/stock-moves';
 import type { BagItem, BagOffer } from './bag-contents';
 
 export const availableAt = (offer: BagOffer, locationId: string): number =>

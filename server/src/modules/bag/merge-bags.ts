@@ -39,7 +39,7 @@ export async function mergeBags(
   { guestId, memberId }: { guestId: string; memberId: string },
   shop: Shop,
 ): Promise<void> {
-  const now = shop.clock.now();
+  const inTransaction = { ...shop, db: trx };
   const bags = await trx
     .selectFrom('bags')
     .select(['shopperId', 'region'])
@@ -50,9 +50,9 @@ export async function mergeBags(
   for (const bag of bags.filter(({ shopperId }) => shopperId === guestId)) {
     const region = shop.regions.get(bag.region);
     const buyer: Buyer = { shopperId: memberId, memberId, region, isApp: true };
-    const guest = await readBag(trx, { ...buyer, shopperId: guestId }, now);
+    const guest = await readBag(inTransaction, { ...buyer, shopperId: guestId });
     if (guest.items.length === 0) continue;
-    const member = await readBag(trx, buyer, now);
+    const member = await readBag(inTransaction, buyer);
     const items = mergedItems(guest.items, member.items);
     await changeBag(trx, buyer, {
       remove: member.items.map(item => item.offer.variantId),

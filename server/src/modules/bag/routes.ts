@@ -8,11 +8,11 @@ import { buyerOf } from './buyer';
 import { setLine } from './set-line';
 
 export function bagRoutes(route: Route, shop: Shop): void {
-  const { db, clock } = shop;
+  const { db } = shop;
 
   route('GET /bag', async call => {
     const buyer = buyerOf(call);
-    return bagView(shop, buyer, await readBag(db, buyer, clock.now()));
+    return bagView(shop, buyer, await readBag(shop, buyer, { withSizes: true }));
   });
 
   route('PUT /bag/lines/:variantId', async call => {
@@ -22,7 +22,7 @@ export function bagRoutes(route: Route, shop: Shop): void {
 
   route('PUT /bag/promo', async call => {
     const buyer = buyerOf(call);
-    const bag = await readBag(db, buyer, clock.now());
+    const bag = await readBag(shop, buyer, { withSizes: true });
     const { code: promoCode } = await usablePromotion(shop, buyer, bag, call.body.code);
     await changeBag(db, buyer, { promoCode });
     return bagView(shop, buyer, { ...bag, promoCode });
@@ -31,6 +31,6 @@ export function bagRoutes(route: Route, shop: Shop): void {
   route('DELETE /bag/promo', async call => {
     const buyer = buyerOf(call);
     await changeBag(db, buyer, { promoCode: null });
-    return bagView(shop, buyer, await readBag(db, buyer, clock.now()));
+    return bagView(shop, buyer, await readBag(shop, buyer, { withSizes: true }));
   });
 }

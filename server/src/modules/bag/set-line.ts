@@ -31,7 +31,7 @@ export async function setLine(
   variantId: string,
   { quantity, replaces = variantId }: BagLineChange,
 ): Promise<BagContents> {
-  const bag = await readBag(shop.db, buyer, shop.clock.now(), [variantId]);
+  const bag = await readBag(shop, buyer, { alsoVariantIds: [variantId], withSizes: true });
   const remove = [variantId, replaces];
   const replaced = bag.items.find(item => remove.includes(item.offer.variantId));
   const others = bag.items.filter(item => !remove.includes(item.offer.variantId));

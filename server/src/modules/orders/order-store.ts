@@ -1,11 +1,11 @@
-import type { Order } from '@shop/contract';
+import { WAREHOUSE, type Order } from '@shop/contract';
 import type { Selectable } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { Caller } from '../../http/guards';
 import { sameSecret } from '../../ids';
 import { refuse } from '../../refusal';
-import { WAREHOUSE, type StockMove } from '../stock/stock-moves';
+import type { StockMove } from '../stock/stock-moves';
 
 export type OrderRow = Selectable<Tables['orders']>;
 
@@ -37,6 +37,7 @@ export async function readOwnOrder(
   id: string,
   { caller, key }: { caller: Caller | null; key?: string },
 ): Promise<OrderRow> {
+  if (!caller && !key) refuse('unauthenticated', "Send a current token, or the order's key.");
   const order = await findOrder(db, id);
   const isOwn = order && caller && [order.shopperId, order.memberId].includes(caller.shopperId);
   if (order && (isOwn || (key && sameSecret(key, order.key)))) return order;

@@ -1,8 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../../db/database';
 
-export const WAREHOUSE = 'warehouse';
-
 /** What one unit does to the on-hand and the reserved count. */
 const EFFECTS = {
   reserve: [0, 1],

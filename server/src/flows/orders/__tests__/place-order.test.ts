@@ -235,6 +235,7 @@ describe('who sees an order', () => {
     expect(await t.anyone.ok('GET /orders/:id', { params, query: { key: order.key } })).toEqual(
       order,
     );
+    expect((await t.anyone.send('GET /orders/:id', { params })).status).toBe(401);
     const routes = [
       'GET /orders/:id',
       'POST /orders/:id/payment/resume',

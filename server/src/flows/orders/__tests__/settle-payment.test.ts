@@ -23,6 +23,7 @@ let t, gateway;
 beforeAll(async () => {
   t = await startTestShop({ env: { PAYMENT_TIMEOUT_MS: '1500' } });
   gateway = t.shop.gateway;
+  t.app.log.level = 'silent';
 });
 afterEach(async () => {
   vi.restoreAllMocks();
@@ -172,6 +173,30 @@ test('a payment that succeeds too late is refunded in full, once, and the shoppe
     { subject: expect.stringContaining('refunding') },
   ]);
 });
+
+test.each([
+  ['a card', 0, {}],
+  [
+    'payment on collection',
+    1,
+    { fulfilment: 'pickup', storeId: 'gb-soho', payment: { method: 'payOnCollection' } },
+  ],
+])(
+  'an order by %s that was cut off before its last step is finished by the sweep',
+  async (_, transactionsBefore, choices) => {
+    const { variantId } = await addGoods(t, { stock: { warehouse: 1, 'gb-soho': 1 } });
+    const member = await withLine(t.member(), variantId);
+    const begin = t.shop.db.transaction.bind(t.shop.db);
+    const spy = vi.spyOn(t.shop.db, 'transaction');
+    if (transactionsBefore > 0) spy.mockImplementationOnce(begin);
+    spy.mockImplementationOnce(() => {
+      throw new Error('Connection terminated');
+    });
+    expect((await checkOut(member, choices)).status).toBe(503);
+    await after({ seconds: 30 });
+    expect((await member.ok('GET /orders')).items).toMatchObject([{ status: 'paid' }]);
+  },
+);
 
 describe('a gateway that fails', () => {
   test('by hanging leaves the order pending, and resuming sends the payment', async () => {

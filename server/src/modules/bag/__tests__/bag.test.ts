@@ -1,4 +1,5 @@
 import { MOST_BAG_LINES } from '@shop/contract';
+import { addHours } from 'date-fns';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { checkOut, newEmail, putLine, withLine } from '../../../testing/test-checkout';
 import { addGoods, changeProduct } from '../../../testing/test-goods';
@@ -117,6 +118,39 @@ describe('notices', () => {
   });
 });
 
+test('a reduction is charged while it runs, and the line says when it has ended', async () => {
+  const startsAt = t.clock.now().toISOString();
+  const reduction = {
+    priceMinor: 2400,
+    startsAt,
+    endsAt: addHours(t.clock.now(), 1).toISOString(),
+  };
+  const { variantId } = await addGoods(t, { reduction });
+  const waiting = await withLine(t.guest(), variantId);
+  expect(await linesOf(waiting)).toMatchObject([{ unitPriceMinor: 2400, priorPriceMinor: 3000 }]);
+  expect((await checkOut(await withLine(t.guest(), variantId))).subtotalMinor).toBe(2400);
+  t.clock.advance({ hours: 1 });
+  expect(await linesOf(waiting)).toMatchObject([
+    {
+      unitPriceMinor: 3000,
+      priorPriceMinor: null,
+      notices: [{ kind: 'priceChanged', wasMinor: 2400 }],
+    },
+  ]);
+});
+
+test('a size that staff removed after a sale is withdrawn, and no longer offered', async () => {
+  const [small, medium] = (await addGoods(t, { handle: 'shrinking', sizes: ['S', 'M'] }))
+    .variantIds;
+  await checkOut(await withLine(t.guest(), medium));
+  const guest = await withLine(withLine(t.guest(), small), medium);
+  await addGoods(t, { handle: 'shrinking', sizes: ['S'] });
+  expect(await linesOf(guest)).toMatchObject([
+    { blocked: false, sizes: [{ size: 'S' }] },
+    { blocked: true, notices: [{ kind: 'withdrawn' }] },
+  ]);
+});
+
 describe('what cannot be added', () => {
   test('acceptance 2: a guest is asked to sign in for a members-only product', async () => {
     const { variantId } = await addGoods(t, { memberExclusive: true });
@@ -143,6 +177,18 @@ describe('what cannot be added', () => {
       expect((await putLine(guest, id)).body.code).toBe('not_found');
     }
   });
+});
+
+test('a closed store’s stock is not offered', async () => {
+  const { variantId } = await addGoods(t, { stock: { warehouse: 1, 'gb-edinburgh': 5 } });
+  await t.shop.db
+    .updateTable('stores')
+    .set({ open: false })
+    .where('id', '=', 'gb-edinburgh')
+    .execute();
+  await t.sweep();
+  const { body } = await putLine(await t.guest(), variantId, 5);
+  expect(body.lines).toMatchObject([{ quantity: 1, sizes: [{ available: 1 }] }]);
 });
 
 test('each region keeps its own bag', async () => {
