@@ -12,6 +12,8 @@ interface ChipProps extends Omit<TappableProps, 'children'> {
   /** Drawn before the label, such as a swatch. */
   leading?: ReactNode;
   count?: number;
+  /** For a choice already made, which a press takes back. */
+  outlined?: boolean;
 }
 
 export function Chip({
@@ -19,6 +21,7 @@ export function Chip({
   trailingIcon,
   leading,
   count,
+  outlined,
   style,
   ...rest
 }: ChipProps): ReactElement {
@@ -30,7 +33,15 @@ export function Chip({
       {...rest}
       label={count === undefined ? label : `${label} ${count}`}
     >
-      <Row gap={4} style={[styles.pill, disabled && styles.disabled, selected && styles.selected]}>
+      <Row
+        gap={4}
+        style={[
+          styles.pill,
+          outlined && styles.outlined,
+          disabled && styles.disabled,
+          selected && styles.selected,
+        ]}
+      >
         {leading}
         {icon && <Icon icon={icon} size={16} colour={colour} />}
         <Text variant="small" weight="medium" colour={colour} style={styles.label}>
@@ -63,6 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colours.sand,
   },
+  outlined: { backgroundColor: colours.page, borderWidth: sizes.outline, borderColor: colours.ink },
   selected: { backgroundColor: colours.muted },
   disabled: { backgroundColor: colours.tile },
   label: { flexShrink: 1 },

@@ -64,7 +64,7 @@ export const ProductCard = memo(function ProductCard({
     colourways.length > 1 && t('colours', { count: colourways.length }),
   ];
   return (
-    <View style={{ width }} testID="product-card">
+    <View style={[styles.card, { width }]} testID="product-card">
       <Tappable
         role="link"
         label={spoken.filter(Boolean).join(', ')}
@@ -98,6 +98,8 @@ export const ProductCard = memo(function ProductCard({
 });
 
 const styles = StyleSheet.create({
+  // A scrollbar can leave a grid a little less than the width that it counted on.
+  card: { flexShrink: 1 },
   badge: { position: 'absolute', bottom: space[8], alignSelf: 'center' },
   heart: { position: 'absolute', top: 0, right: 0 },
   words: { paddingHorizontal: space[4], paddingTop: space[8] },

@@ -1,17 +1,8 @@
-import type { ScreenTable } from '../../navigation/screen-entry';
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ScreenTable } from '../../navigation/screen-entry';
+import type { ListParams } from './list-filters';
 
 export type RangeParams = { Women: undefined; Men: undefined; Kids: undefined };
-
-/** A list's filters as its link carries them; several values are joined by commas. */
-export type ListParams = Partial<
-  Record<
-    'gender' | 'category' | 'sport' | 'size' | 'colour' | 'minPrice' | 'maxPrice' | 'sort',
-    string
-  >
->;
-
-const unbuilt = () => import('../../navigation/UnbuiltScreen').then(m => m.UnbuiltScreen);
 
 export type ShopParams = {
   Shop: NavigatorScreenParams<RangeParams> | undefined;
@@ -24,10 +15,26 @@ export type ShopParams = {
 export const shopScreens: ScreenTable<ShopParams> = {
   Shop: {
     link: { path: 'shop', screens: { Women: 'women', Men: 'men', Kids: 'kids' } },
-    load: unbuilt,
+    load: () => import('./ShopScreen').then(m => m.ShopScreen),
   },
-  Listing: { link: 'products', place: 'docked', load: unbuilt },
-  Search: { link: 'search', place: 'docked', load: unbuilt },
-  Collections: { link: 'collections', place: 'docked', load: unbuilt },
-  Collection: { link: 'collections/:collectionId', place: 'docked', load: unbuilt },
+  Listing: {
+    link: 'products',
+    place: 'docked',
+    load: () => import('./ListingScreen').then(m => m.ListingScreen),
+  },
+  Search: {
+    link: 'search',
+    place: 'docked',
+    load: () => import('./SearchScreen').then(m => m.SearchScreen),
+  },
+  Collections: {
+    link: 'collections',
+    place: 'docked',
+    load: () => import('./CollectionsScreen').then(m => m.CollectionsScreen),
+  },
+  Collection: {
+    link: 'collections/:collectionId',
+    place: 'docked',
+    load: () => import('./CollectionScreen').then(m => m.CollectionScreen),
+  },
 };

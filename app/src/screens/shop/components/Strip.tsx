@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { gutter, type Space } from '../../../theme';
+
+interface StripProps {
+  gap?: Space;
+  /** Reaches past its parent's margins to the screen's edges. */
+  bleed?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A row that scrolls sideways. */
+export function Strip({ gap = 8, bleed, style, children }: StripProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.strip, bleed && styles.bleed, style]}
+      contentContainerStyle={[styles.content, { gap }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  bleed: { marginHorizontal: -gutter.grid },
+  content: { paddingHorizontal: gutter.grid },
+});
