@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Clock } from './clock';
 import type { Database, Db } from './db/database';
 import { openMediaStore, type MediaStore } from './media/media-store';
+import { Catalogue } from './modules/catalogue/catalogue';
 import { RegionDirectory } from './modules/regions/region-directory';
 import { readShopIdentity, type ShopIdentity } from './modules/shop-info/identity';
 import type { PaymentGateway } from './payments/gateway';
@@ -20,6 +21,7 @@ export interface Shop {
   identity: ShopIdentity;
   media: MediaStore;
   regions: RegionDirectory;
+  catalogue: Catalogue;
   /** Null in a live shop that has no gateway module. */
   gateway: PaymentGateway | null;
 }
@@ -45,6 +47,7 @@ export async function openShop({ database, clock, settings, log }: ShopParts): P
     identity,
     media: await openMediaStore(join(settings.dataDir, 'media')),
     regions,
+    catalogue: new Catalogue(db, regions, clock),
     gateway: await openGateway({ db, clock, settings, identity }),
   };
 }

@@ -15,6 +15,7 @@ export interface Sweep {
 
 export const sweeps: Sweep[] = [
   { name: 'regions', everyMs: 500, run: shop => shop.regions.refresh() },
+  { name: 'catalogue', everyMs: 250, run: shop => shop.catalogue.refresh() },
   { name: 'expired access', everyMs: 60_000, run: clearExpiredAccess },
   { name: 'payments', everyMs: 1000, run: checkPayments },
   { name: 'refunds', everyMs: 1000, run: sendDueRefunds },

@@ -8,15 +8,15 @@ export const LONGEST_SEARCH = 200;
 export const SORTS = ['newest', 'price-asc', 'price-desc'] as const;
 export type Sort = (typeof SORTS)[number];
 
-/** What an empty list can suggest dropping. `price` is both bounds. */
+/** What an empty list can suggest dropping, the least essential first. `price` is both bounds. */
 export const FILTER_NAMES = [
-  'size',
-  'colour',
   'price',
   'reduced',
+  'colour',
   'sport',
   'ageBand',
   'category',
+  'size',
   'gender',
   'collection',
   'q',

@@ -107,7 +107,7 @@ export const productSchema = productCardSchema.extend({
   sportTags: z.array(z.string()),
   interestIds: z.array(z.string()),
   imagePaths: z.array(z.string()),
-  /** The newest live collection that holds it. */
+  /** A live collection that holds it. */
   collectionId: z.string().nullable(),
   status: z.enum(PRODUCT_STATUSES),
   createdAt: instantSchema,

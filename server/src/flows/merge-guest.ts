@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { mergeBags } from '../modules/bag/merge-bags';
 import { handOverOrders, lockPendingOrders } from '../modules/orders/ownership';
+import { mergePeople } from '../modules/sizes/people';
+import { mergeHearts } from '../modules/wishlist/wishlist';
 import type { Shop } from '../shop';
 
 export interface GuestMerge {
@@ -29,7 +31,7 @@ async function mergeShopping(trx: Db, merge: GuestMerge, shop: Shop): Promise<vo
   await handOverOrders(trx, merge.guestId, merge.memberId);
 }
 
-const steps: MergeStep[] = [mergeFollows, mergeShopping];
+const steps: MergeStep[] = [mergeFollows, mergeHearts, mergePeople, mergeShopping];
 
 /** Hands a guest's things to a member. What no step takes goes with the guest, as does their token. */
 export async function mergeGuest(trx: Db, merge: GuestMerge, shop: Shop): Promise<void> {

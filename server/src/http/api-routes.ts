@@ -8,7 +8,10 @@ import { eventRoutes } from '../modules/events/routes';
 import { interestRoutes } from '../modules/interests/routes';
 import { rewardRoutes } from '../modules/rewards/routes';
 import { mapRoutes } from '../modules/map/routes';
+import { catalogueRoutes } from '../modules/catalogue/routes';
 import { shopInfoRoutes } from '../modules/shop-info/routes';
+import { sizeRoutes } from '../modules/sizes/routes';
+import { wishlistRoutes } from '../modules/wishlist/routes';
 import type { Shop } from '../shop';
 import type { Route } from './route';
 
@@ -20,6 +23,9 @@ export const apiRoutes: ((route: Route, shop: Shop) => void)[] = [
   accountRoutes,
   addressRoutes,
   // Catalogue
+  catalogueRoutes,
+  wishlistRoutes,
+  sizeRoutes,
   // Bag and checkout
   bagRoutes,
   checkoutRoutes,

@@ -53,6 +53,10 @@ export async function startTestShop(options: TestShopOptions = {}): Promise<Test
   await createDemo(db, { empty: !stocked, now: clock.now(), media, report: () => undefined });
   const shop = await openShop({ database, clock, settings, log: pino({ level: 'error' }) });
   const app = buildServer(shop);
+  // No sweeps run here, so each read stands in for the one that keeps the index fresh.
+  app.addHook('onRequest', async ({ method }) => {
+    if (method === 'GET') await shop.catalogue.refresh().catch(() => undefined);
+  });
 
   async function member(details: Partial<NewMember> = {}): Promise<TestClient> {
     const { region = 'GB', email = `${newId()}@example.com` } = details;
