@@ -45,3 +45,8 @@ export * from './schemas/bag';
 export * from './schemas/checkout';
 export * from './schemas/order';
 export * from './schemas/payment';
+
+export * from './rules/refunds';
+export * from './rules/return-window';
+export * from './schemas/fulfilment';
+export * from './schemas/returns';

@@ -49,6 +49,15 @@ export const PROBLEM_STATUS = {
   gateway_unavailable: 503,
 
   // After the order
+  /** With the order's `orderStatus`. */
+  move_refused: 409,
+  payment_due: 409,
+  wrong_collection_code: 422,
+  returns_closed: 409,
+  withdrawal_closed: 409,
+  /** With `variantId` and `available`, as is `exchange_unavailable`. */
+  not_returnable: 409,
+  exchange_unavailable: 409,
 
   // Membership
   too_many_interests: 409,

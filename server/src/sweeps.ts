@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sendDueMail } from './mail/send-mail';
+import { cancelUncollected } from './flows/after-order/cancel-order';
+import { releaseExchangeHolds } from './flows/after-order/request-return';
 import { checkPayments } from './flows/orders/check-payments';
 import { forgetErasedAddresses } from './modules/orders/ownership';
 import { sendDueRefunds } from './payments/refunds';
@@ -18,6 +20,8 @@ export const sweeps: Sweep[] = [
   { name: 'catalogue', everyMs: 250, run: shop => shop.catalogue.refresh() },
   { name: 'expired access', everyMs: 60_000, run: clearExpiredAccess },
   { name: 'payments', everyMs: 1000, run: checkPayments },
+  { name: 'uncollected pickups', everyMs: 30_000, run: cancelUncollected },
+  { name: 'exchange holds', everyMs: 30_000, run: releaseExchangeHolds },
   { name: 'refunds', everyMs: 1000, run: sendDueRefunds },
   { name: 'erased addresses', everyMs: 10_000, run: shop => forgetErasedAddresses(shop.db) },
   { name: 'urgent mail', everyMs: 2000, run: shop => sendDueMail(shop, { urgent: true }) },

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountRoutes } from './accounts';
+import { afterTheOrderRoutes } from './after-the-order';
 import { catalogueRoutes } from './catalogue';
 import { checkoutRoutes } from './checkout';
 import { membershipRoutes } from './membership';
@@ -14,6 +15,7 @@ export const routes = {
   ...accountRoutes,
   ...catalogueRoutes,
   ...checkoutRoutes,
+  ...afterTheOrderRoutes,
 };
 
 export type Routes = typeof routes;

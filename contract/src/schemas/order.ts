@@ -25,6 +25,16 @@ export type PaymentState = (typeof PAYMENT_STATES)[number];
 export const FAILURE_REASONS = ['declined', 'expired', 'cancelled', 'paidLate'] as const;
 export type FailureReason = (typeof FAILURE_REASONS)[number];
 
+export const CANCEL_REASONS = ['shopper', 'withdrawal', 'staff', 'uncollected'] as const;
+export type CancelReason = (typeof CANCEL_REASONS)[number];
+
+export const trackingSchema = z.object({
+  carrier: z.string(),
+  number: z.string(),
+  url: z.string().nullable(),
+});
+export type Tracking = z.infer<typeof trackingSchema>;
+
 /** One unit's part of the order's totals. Refunds are made of these. */
 export const unitShareSchema = z.object({
   paidMinor: z.int(),
@@ -96,6 +106,12 @@ export const orderSchema = amountsSchema.extend({
   paidAt: instantSchema.nullable(),
   /** Also set on collection. */
   deliveredAt: instantSchema.nullable(),
+  /** When it was packed, or made ready for pickup. */
+  preparedAt: instantSchema.nullable(),
+  shippedAt: instantSchema.nullable(),
+  tracking: trackingSchema.nullable(),
+  cancelledAt: instantSchema.nullable(),
+  cancelReason: z.enum(CANCEL_REASONS).nullable(),
 });
 export type Order = z.infer<typeof orderSchema>;
 

@@ -4,6 +4,7 @@ import { removeFiledMail } from '../mail/mail-folder';
 import { dropQueuedMail } from '../mail/outbox';
 import { forgetCode } from '../modules/accounts/sign-in-codes';
 import { anonymiseOrders, claimGuestOrders, lockPendingOrders } from '../modules/orders/ownership';
+import { forgetReturnReasons } from '../modules/returns/return-store';
 import { refuse } from '../refusal';
 import type { Shop } from '../shop';
 
@@ -29,6 +30,7 @@ async function eraseOrders(trx: Db, { memberId, email }: LeavingMember, shop: Sh
   // Waits for an order that is being placed, and lets no other follow it.
   await trx.deleteFrom('bags').where('shopperId', '=', memberId).execute();
   await claimGuestOrders(trx, memberId, email);
+  await forgetReturnReasons(trx, memberId);
   await anonymiseOrders(trx, memberId, shop.clock.now());
 }
 

@@ -1,3 +1,5 @@
+import { afterOrderRoutes } from '../flows/after-order/shopper-routes';
+import { queueRoutes } from '../flows/after-order/staff-routes';
 import { checkoutRoutes } from '../flows/orders/checkout-routes';
 import { accountRoutes } from '../modules/accounts/routes';
 import { signInRoutes } from '../modules/accounts/sign-in-routes';
@@ -31,6 +33,8 @@ export const apiRoutes: ((route: Route, shop: Shop) => void)[] = [
   checkoutRoutes,
   orderRoutes,
   // After the order
+  afterOrderRoutes,
+  queueRoutes,
   // Membership
   interestRoutes,
   eventRoutes,

@@ -80,7 +80,12 @@ export const ordersMigration = sqlMigration(`
 
     "createdAt" timestamptz not null,
     "paidAt" timestamptz,
+    "preparedAt" timestamptz,
+    "shippedAt" timestamptz,
+    tracking jsonb,
     "deliveredAt" timestamptz,
+    "cancelledAt" timestamptz,
+    "cancelReason" text,
     "erasedAt" timestamptz,
     unique ("shopperId", "idempotencyKey"),
     constraint refunds_within_total check ("refundedMinor" between 0 and "totalMinor")

@@ -4,6 +4,7 @@ import { catalogueMigration } from './002-catalogue';
 import { accountsMigration } from './003-accounts';
 import { ordersMigration } from './004-orders';
 import { membershipMigration } from './005-membership';
+import { returnsMigration } from './006-returns';
 
 export const migrations: Record<string, Migration> = {
   '001-shop': shopMigration,
@@ -11,4 +12,5 @@ export const migrations: Record<string, Migration> = {
   '003-accounts': accountsMigration,
   '004-orders': ordersMigration,
   '005-membership': membershipMigration,
+  '006-returns': returnsMigration,
 };

@@ -22,7 +22,8 @@ export interface StoredPaymentRequest {
   returnTo: 'web' | 'app';
 }
 
-type OrderTimes = 'expiresAt' | 'createdAt' | 'paidAt' | 'deliveredAt';
+type OrderTimes =
+  'expiresAt' | 'createdAt' | 'paidAt' | 'preparedAt' | 'shippedAt' | 'deliveredAt' | 'cancelledAt';
 
 export interface OrderTables {
   bags: {
@@ -64,7 +65,10 @@ export interface OrderTables {
     checkAt: Date | null;
     createdAt: Date;
     paidAt: Date | null;
+    preparedAt: Date | null;
+    shippedAt: Date | null;
     deliveredAt: Date | null;
+    cancelledAt: Date | null;
     /** When its member's account was deleted. */
     erasedAt: Date | null;
   };

@@ -132,7 +132,12 @@ const AS_PLACED = {
   paymentUrl: null,
   card: null,
   paidAt: null,
+  preparedAt: null,
+  shippedAt: null,
+  tracking: null,
   deliveredAt: null,
+  cancelledAt: null,
+  cancelReason: null,
   erasedAt: null,
 } as const;
 

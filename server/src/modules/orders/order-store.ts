@@ -1,5 +1,5 @@
 import { WAREHOUSE, type Order } from '@shop/contract';
-import type { Selectable } from 'kysely';
+import type { Selectable, Updateable } from 'kysely';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { Caller } from '../../http/guards';
@@ -17,6 +17,29 @@ export function findOrder(db: Db, id: string): Promise<OrderRow | undefined> {
 
 export function rereadOrder(db: Db, { id }: { id: string }): Promise<OrderRow> {
   return db.selectFrom('orders').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+/** Whatever changes an accepted order, or one of its returns, takes this lock first. */
+export function lockOrder(trx: Db, { id }: { id: string }): Promise<OrderRow> {
+  return trx
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+export function changeOrder(
+  trx: Db,
+  { id }: { id: string },
+  change: Updateable<Tables['orders']>,
+): Promise<OrderRow> {
+  return trx
+    .updateTable('orders')
+    .set(change)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
 export function findOrderByKey(

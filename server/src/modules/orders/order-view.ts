@@ -16,6 +16,9 @@ export function orderView(row: OrderRow, viewerId: string | undefined): Order {
     expiresAt: row.expiresAt?.toISOString() ?? null,
     createdAt: row.createdAt.toISOString(),
     paidAt: row.paidAt?.toISOString() ?? null,
+    preparedAt: row.preparedAt?.toISOString() ?? null,
+    shippedAt: row.shippedAt?.toISOString() ?? null,
     deliveredAt: row.deliveredAt?.toISOString() ?? null,
+    cancelledAt: row.cancelledAt?.toISOString() ?? null,
   };
 }
