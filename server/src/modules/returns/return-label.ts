@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { addressLines, type Region } from '@shop/contract';
-import deburr from 'lodash/deburr';
+import deburr from 'lodash/deburr.js';
 import type { OrderRow } from '../orders/order-store';
 import type { ReturnRow } from './return-store';
 import { RETURN_WORDS } from './return-words';

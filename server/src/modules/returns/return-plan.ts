@@ -10,9 +10,9 @@ import {
   type ReturnChoice,
   type ReturnLine,
 } from '@shop/contract';
-import countBy from 'lodash/countBy';
-import sumBy from 'lodash/sumBy';
-import uniqBy from 'lodash/uniqBy';
+import countBy from 'lodash/countBy.js';
+import sumBy from 'lodash/sumBy.js';
+import uniqBy from 'lodash/uniqBy.js';
 import type { Db } from '../../db/database';
 import { refuse, refuseField } from '../../refusal';
 import type { Shop } from '../../shop';

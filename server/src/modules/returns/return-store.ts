@@ -1,6 +1,6 @@
 import { returnRequestSchema, type ReturnRequest, type StaffReturn } from '@shop/contract';
 import type { Selectable } from 'kysely';
-import pick from 'lodash/pick';
+import pick from 'lodash/pick.js';
 import type { Db } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import { refuse } from '../../refusal';
