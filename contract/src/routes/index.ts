@@ -3,6 +3,7 @@ import { accountRoutes } from './accounts';
 import { afterTheOrderRoutes } from './after-the-order';
 import { catalogueRoutes } from './catalogue';
 import { checkoutRoutes } from './checkout';
+import { importRoutes } from './import';
 import { membershipRoutes } from './membership';
 import { shopRoutes } from './shop';
 
@@ -12,6 +13,7 @@ export type { Access, RouteSpec, RouteTable } from './route-spec';
 export const routes = {
   ...shopRoutes,
   ...membershipRoutes,
+  ...importRoutes,
   ...accountRoutes,
   ...catalogueRoutes,
   ...checkoutRoutes,

@@ -1,3 +1,4 @@
+import { Option } from 'commander';
 import { openDatabase, type Database } from '../db/database';
 import { readSettings, type Settings } from '../settings';
 
@@ -18,4 +19,10 @@ export async function withDatabase<T>(
   } finally {
     await database.close();
   }
+}
+
+export function regionOption(): Option {
+  return new Option('--region <code>', 'such as GB')
+    .argParser(code => code.toUpperCase())
+    .makeOptionMandatory();
 }

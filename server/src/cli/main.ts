@@ -2,6 +2,8 @@ import { Command } from 'commander';
 import { version } from '../../../package.json';
 import { backupCommand } from './commands/backup';
 import { demoCommand } from './commands/demo';
+import { exportCommand } from './commands/export';
+import { importCommand } from './commands/import';
 import { initCommand } from './commands/init';
 import { restoreCommand } from './commands/restore';
 import { serveCommand } from './commands/serve';
@@ -14,6 +16,8 @@ const program = new Command('sportswear-shop')
   .addCommand(demoCommand)
   .addCommand(initCommand)
   .addCommand(serveCommand)
+  .addCommand(importCommand)
+  .addCommand(exportCommand)
   .addCommand(backupCommand)
   .addCommand(restoreCommand);
 

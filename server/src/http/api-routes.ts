@@ -7,6 +7,7 @@ import { addressRoutes } from '../modules/addresses/routes';
 import { bagRoutes } from '../modules/bag/routes';
 import { orderRoutes } from '../modules/orders/routes';
 import { eventRoutes } from '../modules/events/routes';
+import { importRoutes } from '../modules/import/routes';
 import { interestRoutes } from '../modules/interests/routes';
 import { rewardRoutes } from '../modules/rewards/routes';
 import { mapRoutes } from '../modules/map/routes';
@@ -40,4 +41,5 @@ export const apiRoutes: ((route: Route, shop: Shop) => void)[] = [
   eventRoutes,
   rewardRoutes,
   // Staff
+  importRoutes,
 ];

@@ -1,3 +1,4 @@
+import multipart from '@fastify/multipart';
 import { API_PREFIX } from '@shop/contract';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -21,6 +22,7 @@ async function registerApi(api: FastifyInstance, shop: Shop): Promise<void> {
   secureData(api);
   compressLargeAnswers(api);
   await limitRate(api, shop.settings.rateLimitPerMinute);
+  await api.register(multipart);
   const route = routeRegistrar(api, shop);
   for (const register of apiRoutes) register(route, shop);
 }

@@ -1,4 +1,9 @@
-import { productInputSchema, WAREHOUSE, type ProductInput, type WholeProduct } from '@shop/contract';
+import {
+  productInputSchema,
+  WAREHOUSE,
+  type ProductInput,
+  type WholeProduct,
+} from '@shop/contract';
 import { sql } from 'kysely';
 import chunk from 'lodash/chunk.js';
 import type { Db } from '../../db/database';
@@ -40,9 +45,15 @@ function checkProduct(input: ProductInput, locations: Set<string>): WholeProduct
   return product;
 }
 
-async function upsert(trx: Db, table: 'products' | 'colourways' | 'variants', rows: object[]): Promise<void> {
+async function upsert(
+  trx: Db,
+  table: 'products' | 'colourways' | 'variants',
+  rows: object[],
+): Promise<void> {
   if (!rows[0]) return;
-  const columns = Object.keys(rows[0]).filter(name => name !== 'id').sort();
+  const columns = Object.keys(rows[0])
+    .filter(name => name !== 'id')
+    .sort();
   const updates = columns.map(name => `"${name}" = excluded."${name}"`).join(', ');
   await sql`
     insert into ${sql.table(table)}
@@ -50,7 +61,11 @@ async function upsert(trx: Db, table: 'products' | 'colourways' | 'variants', ro
     on conflict (id) do update set ${sql.raw(updates)}`.execute(trx);
 }
 
-async function planBatch(trx: Db, products: WholeProduct[], context: PlanContext): Promise<ProductPlan[]> {
+async function planBatch(
+  trx: Db,
+  products: WholeProduct[],
+  context: PlanContext,
+): Promise<ProductPlan[]> {
   const ids = products.flatMap(({ id }) => id ?? []);
   const handles = products.map(({ handle }) => handle);
   const records = await readRecords(
@@ -65,35 +80,78 @@ async function planBatch(trx: Db, products: WholeProduct[], context: PlanContext
   const byHandle = new Map(records.map(record => [record.handle, record]));
   return products.map(product => {
     const holder = byHandle.get(product.handle);
-    const stored = product.id ? (byId.get(product.id) ?? refuse('not_found', 'No such product.')) : holder;
-    if (holder && holder !== stored) refuseField(`Product "${product.handle}"`, 'handle', 'Another product has this handle');
+    const stored = product.id
+      ? (byId.get(product.id) ?? refuse('not_found', 'No such product.'))
+      : holder;
+    if (holder && holder !== stored)
+      refuseField(`Product "${product.handle}"`, 'handle', 'Another product has this handle');
     return planProduct(product, stored, context);
   });
 }
 
-async function writeBatch(trx: Db, plans: ProductPlan[], { region, now, tree }: PlanContext): Promise<void> {
+async function writeBatch(
+  trx: Db,
+  plans: ProductPlan[],
+  { region, now, tree }: PlanContext,
+): Promise<void> {
   const categories = tree.added.splice(0).map(category => ({ ...category, region: region.code }));
   if (categories.length > 0) await trx.insertInto('categories').values(categories).execute();
   const changed = plans.filter(plan => plan.outcome !== 'unchanged');
-  await upsert(trx, 'products', changed.map(plan => plan.product));
-  await upsert(trx, 'colourways', changed.flatMap(plan => plan.colourways));
-  await upsert(trx, 'variants', changed.flatMap(plan => plan.variants));
-  await openStock(trx, changed.flatMap(plan => plan.openingStock), now);
+  await upsert(
+    trx,
+    'products',
+    changed.map(plan => plan.product),
+  );
+  await upsert(
+    trx,
+    'colourways',
+    changed.flatMap(plan => plan.colourways),
+  );
+  await upsert(
+    trx,
+    'variants',
+    changed.flatMap(plan => plan.variants),
+  );
+  await openStock(
+    trx,
+    changed.flatMap(plan => plan.openingStock),
+    now,
+  );
+}
+
+/** One writer a region, so that two never plan from the same rows or make the same category. */
+export async function lockCatalogue(trx: Db, region: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext(${`catalogue ${region}`}))`.execute(trx);
 }
 
 /** The one writer of products. Call it inside a transaction; results are in the order given. */
-export async function saveProducts(trx: Db, options: SaveOptions, inputs: readonly ProductInput[]): Promise<SavedProduct[]> {
+export async function saveProducts(
+  trx: Db,
+  options: SaveOptions,
+  inputs: readonly ProductInput[],
+): Promise<SavedProduct[]> {
   const { region, now, dryRun } = options;
-  // One writer a region, so that two never plan from the same rows or make the same category.
-  await sql`select pg_advisory_xact_lock(hashtext(${`catalogue ${region.code}`}))`.execute(trx);
-  const stores = await trx.selectFrom('stores').select('id').where('region', '=', region.code).execute();
+  await lockCatalogue(trx, region.code);
+  const stores = await trx
+    .selectFrom('stores')
+    .select('id')
+    .where('region', '=', region.code)
+    .execute();
   const locations = new Set([WAREHOUSE, ...stores.map(({ id }) => id)]);
   const context = { ...options, tree: await readCategoryTree(trx, region.code) };
   const saved = new Map<string, SavedProduct>();
   const recounts: ProductPlan['recounts'] = [];
   for (const batch of chunk(inputs, PRODUCTS_A_BATCH)) {
-    const plans = await planBatch(trx, batch.map(input => checkProduct(input, locations)), context);
-    for (const { product: { id, handle }, outcome, recounts: counts } of plans) {
+    const plans = await planBatch(
+      trx,
+      batch.map(input => checkProduct(input, locations)),
+      context,
+    );
+    for (const {
+      product: { id, handle },
+      outcome,
+      recounts: counts,
+    } of plans) {
       if (saved.has(handle)) refuseField(`Product "${handle}"`, 'handle', 'Is given twice');
       saved.set(handle, { id, handle, outcome });
       recounts.push(...counts);
