@@ -1,5 +1,6 @@
 import type { Role } from '@shop/contract';
 import { addDays } from 'date-fns/addDays';
+import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 import { hashSecret, newId, newSecret } from '../../ids';
 
@@ -61,23 +62,21 @@ async function prolong(db: Db, tokenHash: string, endsAt: Date, now: Date): Prom
     .execute();
 }
 
+type SessionRow = Pick<Session, 'shopperId' | 'region'> &
+  Pick<SessionMember, 'staffRegion' | 'storeId'> & {
+    email: string | null;
+    roles: Role[] | null;
+    expiresAt: Date;
+  };
+
 export async function findSession(db: Db, token: string, now: Date): Promise<Session | null> {
   const tokenHash = hashSecret(token);
-  const row = await db
-    .selectFrom('sessions')
-    .leftJoin('members', 'members.id', 'sessions.shopperId')
-    .select([
-      'shopperId',
-      'sessions.region',
-      'email',
-      'roles',
-      'staffRegion',
-      'storeId',
-      'expiresAt',
-    ])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+  // Plain SQL, which is cheaper to build: nearly every request comes through here.
+  const { rows } = await sql<SessionRow>`
+    select "shopperId", sessions.region, email, roles, "staffRegion", "storeId", "expiresAt"
+    from sessions left join members on id = "shopperId"
+    where "tokenHash" = ${tokenHash} and "expiresAt" > ${now}`.execute(db);
+  const [row] = rows;
   if (!row) return null;
   await prolong(db, tokenHash, row.expiresAt, now);
   const { shopperId, region, email, roles, staffRegion, storeId } = row;

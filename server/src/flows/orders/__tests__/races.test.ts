@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { takePoints } from '../../../modules/points/points-ledger';
 import { issueVoucher } from '../../../modules/vouchers/vouchers';
 import { auditBooks } from '../../../testing/audit-books';
 import { ShopProcess } from '../../../testing/shop-process';
@@ -151,6 +153,21 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two server processes on one Postg
       expect(await pointsOf(member)).toBe(1000 - winner.pointsRedeemed + winner.pointsEarned);
     },
   );
+
+  test('an order and a reward that want the same points have one winner', async () => {
+    const { variantId } = await addGoods(t, { stock: { warehouse: 20 } });
+    const winners = await times(20, async index => {
+      const member = await memberWithPoints(t, 1000);
+      const { request } = await entry(member, variantId, { points: 1000 });
+      const spend = { memberId: member.id, currency: 'GBP', points: 1000 };
+      const [{ body }, redeemed] = await Promise.all([
+        sendOrder(via(index, member), request),
+        sleep(index * 5).then(() => takePoints(t.shop.db, spend, t.clock.now())),
+      ]);
+      return `${body.code ?? body.status} ${redeemed}`;
+    });
+    for (const winner of winners) expect(['paid false', 'total_changed true']).toContain(winner);
+  });
 
   test('a drop’s limit has one winner among guests with one email', async () => {
     const { variantIds } = await addGoods(t, { sizes: ['8', '9', '10'], drop: {} });
