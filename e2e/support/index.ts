@@ -2,6 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import { newGuest, newMember } from './shop-api';
 
+export * from './checkout';
+export * from './products';
 export * from './shop-api';
 export { expect };
 
