@@ -8,6 +8,7 @@ const MOST_UNITS = 10_000_000;
 const PLAIN = /^(\d+)(?:[.,](\d+))?$/;
 const GROUPED = /^([1-9]\d{0,2}([.,'’ ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const SIGNED_AMOUNT = /^([^\d\s.,-]*) ?(\d(?:.*\d)?) ?([^\d\s.,-]*)$/;
+const CURRENCY_SIGN = /^\p{L}{0,3}\p{Sc}?$/u;
 
 interface Decimal {
   whole: number;
@@ -38,7 +39,9 @@ const signsOf = memoize((currency: string): string[] => {
 
 export function parsePrice(text: string, currency: string): number {
   const [, before = '', amount, after = ''] = SIGNED_AMOUNT.exec(text.normalize('NFKC')) ?? [];
-  if (!amount) throw new Unreadable(`"${text}" is not a price. Write it like 89.95.`);
+  if (!amount || ![before, after].every(sign => CURRENCY_SIGN.test(sign))) {
+    throw new Unreadable(`"${text}" is not a price. Write it like 89.95.`);
+  }
   const foreign = [before, after].find(sign => !signsOf(currency).includes(sign.toUpperCase()));
   if (foreign) {
     throw new Unreadable(

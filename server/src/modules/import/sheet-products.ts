@@ -11,7 +11,7 @@ import {
 import { decodeHTMLStrict } from 'entities';
 import { inferGender, parseAgeBands, parseGender } from './audience';
 import { parseStatus, parseYesNo, splitList } from './cell-values';
-import type { Field } from './columns';
+import { fold, type Field } from './columns';
 import { readVariants, type SheetVariant } from './sheet-variants';
 import type { Row } from './table';
 
@@ -64,8 +64,10 @@ export function groupRows(rows: Row[]): Map<string, [Row, ...Row[]]> {
 /** The row that states a product's field. Another that says otherwise is an error. */
 function statedIn(rows: SheetProduct['rows'], field: Field): Row {
   const [first = rows[0], ...others] = rows.filter(row => row.text(field));
-  const text = first.line(field).toLowerCase();
-  const other = others.find(row => row.line(field).toLowerCase() !== text);
+  const text = fold(first.line(field));
+  const other = others.find(
+    row => row.line(field) !== first.line(field) && fold(row.line(field)) !== text,
+  );
   other?.fail(
     field,
     `Row ${first.number} says otherwise for the same product. Make them agree, or give each product its own Handle.`,

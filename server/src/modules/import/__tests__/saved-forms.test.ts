@@ -81,6 +81,7 @@ test.each([
   ['132.50', 'JPY', /decimals/],
   ['52.00', 'JPY', /decimals/],
   ['0.125', 'GBP', /decimals/],
+  ['about 5', 'GBP', /not a price/],
   ['-5', 'GBP', /not a price/],
   ['1e3', 'GBP', /not a number/],
 ])('%s is no price in %s', (text, currency, message) => {
