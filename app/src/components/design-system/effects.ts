@@ -14,6 +14,14 @@ export const EFFECTS = {
     repeats: true,
     frames: { '0%': { opacity: 0.3 }, '40%': { opacity: 1 }, '100%': { opacity: 0.3 } },
   },
+  tick: {
+    duration: motion.standard,
+    repeats: false,
+    frames: {
+      '0%': { transform: [{ translateY: -4 }] },
+      '100%': { transform: [{ translateY: 0 }] },
+    },
+  },
   rise: {
     duration: motion.slow,
     repeats: false,

@@ -15,7 +15,7 @@ const UNITS = [
 /** Counts down on the server's clock. */
 export function Countdown({ to }: { to: string }): ReactElement {
   const t = useProductText();
-  const tick = useEffectStyle('rise');
+  const tick = useEffectStyle('tick');
   const left = Math.max(0, Math.ceil((Date.parse(to) - useServerNow()) / 1000));
   return (
     <Row gap={4} role="timer" testID="drop-countdown">

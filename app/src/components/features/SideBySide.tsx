@@ -1,8 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useLayout } from '../../hooks/use-layout';
 import { colours, radius, space } from '../../theme';
 import { Stack } from '../design-system';
+
+// React Native's types know only the positions that phones have.
+const STAYS_IN_VIEW = Platform.select({ web: { position: 'sticky', top: space[8] } }) as
+  ViewStyle | undefined;
 
 /** A summary beside the main content in a wide window, and beneath it in a narrow one. */
 export function SideBySide({
@@ -18,7 +22,7 @@ export function SideBySide({
       <Stack gap={24} grow={isWide}>
         {children}
       </Stack>
-      <Stack gap={16} style={isWide && styles.summary}>
+      <Stack gap={16} style={isWide && [styles.summary, STAYS_IN_VIEW]}>
         {summary}
       </Stack>
     </View>

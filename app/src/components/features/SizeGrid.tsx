@@ -13,7 +13,9 @@ interface SizeGridProps {
   labelOf?: (variant: Variant) => string;
 }
 
-const LONGEST_SHORT_LABEL = 6;
+/** Across a phone, about this many letters fit in one row of sizes. */
+const LETTERS_A_ROW = 24;
+const MOST_COLUMNS = 5;
 
 export function SizeGrid({
   variants,
@@ -23,8 +25,8 @@ export function SizeGrid({
 }: SizeGridProps): ReactElement {
   const t = useProductText();
   const longest = Math.max(...variants.map(variant => labelOf(variant).length));
-  const width =
-    longest > LONGEST_SHORT_LABEL * 2 ? '50%' : longest > LONGEST_SHORT_LABEL ? '33.33%' : '25%';
+  const columns = Math.max(2, Math.min(MOST_COLUMNS, Math.floor(LETTERS_A_ROW / longest)));
+  const width = `${100 / columns}%` as const;
   return (
     <View role="radiogroup" aria-label={t('size')} style={styles.grid}>
       {variants.map(variant => {

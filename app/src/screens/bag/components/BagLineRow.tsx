@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Heart from 'lucide-react-native/icons/heart';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Chip,
@@ -17,11 +17,13 @@ import {
   Tappable,
   Text,
 } from '../../../components/design-system';
+import { Price } from '../../../components/features/Price';
 import { useLayout } from '../../../hooks/use-layout';
 import { useFormat } from '../../../i18n/use-format';
 import { go } from '../../../navigation/go';
 import { setBagLine } from '../../../services/bag';
 import { saveHeart } from '../../../services/wishlist';
+import { space } from '../../../theme';
 import { useBagText } from '../../../translations/bag';
 import { useCommonText } from '../../../translations/common';
 import { describeNotice } from '../line-notice';
@@ -34,6 +36,7 @@ export function BagLineRow({ line }: { line: BagLine }): ReactElement {
   const [choosingSize, setChoosingSize] = useState(false);
   const pictureWidth = useLayout().width < 360 ? 84 : 112;
   const { title, quantity, productId, colourwayId, variantId, priorPriceMinor } = line;
+  const hasSizes = line.sizes.length > 1;
 
   const takeOut = (message: string): void => {
     void setBagLine(line, 0);
@@ -53,52 +56,54 @@ export function BagLineRow({ line }: { line: BagLine }): ReactElement {
   return (
     <Stack gap={8} testID="bag-line">
       <Row gap={12} style={styles.top}>
-        <Tappable
-          role="link"
-          label={title}
-          onPress={() => go('Product', { productId, colourwayId })}
-        >
-          <Picture
-            path={line.imagePath}
-            alt=""
-            width={pictureWidth}
-            style={{ width: pictureWidth }}
-          />
-        </Tappable>
-        <Stack gap={0} grow>
-          <Text weight="medium">{title}</Text>
-          <Text variant="small" colour="muted">
-            {[line.colour, line.pickupOnly && t('pickupOnly')].filter(Boolean).join(' · ')}
-          </Text>
-          <Row wrap>
-            <Text
-              variant="small"
-              weight="semibold"
-              colour={priorPriceMinor ? 'danger' : 'ink'}
-              testID="bag-line-price"
-            >
-              {money(line.unitPriceMinor * quantity)}
-            </Text>
-            {!!priorPriceMinor && (
-              <Text variant="small" colour="muted" style={styles.struck}>
-                {money(priorPriceMinor * quantity)}
-              </Text>
-            )}
-          </Row>
-          {line.sizes.length > 1 ? (
-            <Chip
-              label={t('size', { size: line.size })}
-              trailingIcon={ChevronDown}
-              onPress={() => setChoosingSize(true)}
-              style={styles.size}
-              testID="bag-line-size"
+        <View>
+          <Tappable
+            role="link"
+            label={title}
+            onPress={() => go('Product', { productId, colourwayId })}
+          >
+            <Picture
+              path={line.imagePath}
+              alt=""
+              width={pictureWidth}
+              style={{ width: pictureWidth }}
             />
-          ) : (
-            <Text variant="small" colour="muted">
-              {line.size}
-            </Text>
-          )}
-          <Row gap={0} spread wrap>
+          </Tappable>
+          <IconButton
+            variant="plain"
+            icon={Heart}
+            label={t('moveToWishlist', { title })}
+            onPress={moveToWishlist}
+            style={styles.heart}
+            testID="bag-line-wishlist"
+          />
+        </View>
+        <Stack gap={8} grow>
+          <Row gap={0} style={styles.top}>
+            <Stack gap={4} grow>
+              <Text weight="medium">{title}</Text>
+              <Text variant="small" colour="muted">
+                {[line.colour, !hasSizes && line.size, line.pickupOnly && t('pickupOnly')]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Text>
+              <Price
+                priceMinor={line.unitPriceMinor * quantity}
+                priorPriceMinor={priorPriceMinor && priorPriceMinor * quantity}
+                priceVaries={false}
+                testID="bag-line-price"
+              />
+            </Stack>
+            <IconButton
+              variant="plain"
+              icon={Trash}
+              label={t('removeLine', { title })}
+              onPress={() => takeOut(t('removed'))}
+              style={styles.remove}
+              testID="bag-line-remove"
+            />
+          </Row>
+          <Row wrap>
             {/* One past the most that can be had is offered, so that the server says why not. */}
             <Stepper
               label={t('quantityOf', { title })}
@@ -107,22 +112,14 @@ export function BagLineRow({ line }: { line: BagLine }): ReactElement {
               onChange={next => void setBagLine(line, next)}
               testID="bag-line-quantity"
             />
-            <Row gap={0}>
-              <IconButton
-                variant="plain"
-                icon={Heart}
-                label={t('moveToWishlist', { title })}
-                onPress={moveToWishlist}
-                testID="bag-line-wishlist"
+            {hasSizes && (
+              <Chip
+                label={t('size', { size: line.size })}
+                trailingIcon={ChevronDown}
+                onPress={() => setChoosingSize(true)}
+                testID="bag-line-size"
               />
-              <IconButton
-                variant="plain"
-                icon={Trash}
-                label={t('removeLine', { title })}
-                onPress={() => takeOut(t('removed'))}
-                testID="bag-line-remove"
-              />
-            </Row>
+            )}
           </Row>
         </Stack>
       </Row>
@@ -141,6 +138,6 @@ export function BagLineRow({ line }: { line: BagLine }): ReactElement {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
-  size: { alignSelf: 'flex-start' },
-  struck: { textDecorationLine: 'line-through' },
+  heart: { position: 'absolute', top: -space[4], right: -space[4] },
+  remove: { marginTop: -space[8], marginRight: -space[8] },
 });

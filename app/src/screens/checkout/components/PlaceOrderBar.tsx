@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { Banner, Button } from '../../../components/design-system';
 import { AmountRow } from '../../../components/features/AmountRows';
+import { useLayout } from '../../../hooks/use-layout';
 import { useFormat } from '../../../i18n/use-format';
 import { useOnline } from '../../../services/online';
 import { useBagText } from '../../../translations/bag';
@@ -22,6 +23,7 @@ export function PlaceOrderBar({
   const total = useBagText()('amounts.total');
   const { money } = useFormat();
   const online = useOnline();
+  const followsTotal = useLayout().isWide;
   const { form, quote, choices, mustPay } = checkout;
   const { errors } = useFormState({ control: form.control, name: 'storeId' });
   const paysLater =
@@ -31,7 +33,7 @@ export function PlaceOrderBar({
   return (
     <>
       {!!problem && <Banner tone="error" message={problem} testID="checkout-problem" />}
-      {quote.data && (
+      {quote.data && (paysLater || !followsTotal) && (
         <AmountRow
           strong
           label={paysLater ? t(`dueOn.${choices.fulfilment}`) : total}

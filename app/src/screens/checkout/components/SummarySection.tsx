@@ -35,11 +35,6 @@ export function SummarySection({
       {!quote && !error && <SkeletonRows count={3} height={24} />}
       {quote && (
         <>
-          <AmountRows
-            amounts={quote}
-            promoCode={quote.promoCode}
-            pickup={choices.fulfilment === 'pickup'}
-          />
           <Text variant="caption" colour="muted">
             {[
               quote.pointsToEarn > 0 && t('summary.earns', { count: quote.pointsToEarn }),
@@ -51,6 +46,11 @@ export function SummarySection({
               .filter(Boolean)
               .join(' ')}
           </Text>
+          <AmountRows
+            amounts={quote}
+            promoCode={quote.promoCode}
+            pickup={choices.fulfilment === 'pickup'}
+          />
         </>
       )}
     </Section>
