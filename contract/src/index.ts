@@ -50,3 +50,7 @@ export * from './rules/refunds';
 export * from './rules/return-window';
 export * from './schemas/fulfilment';
 export * from './schemas/returns';
+export { RECORD_FIELDS, type FieldsOf, type SavedRecord } from './routes/staff';
+export * from './rules/editable';
+export * from './rules/field-faults';
+export * from './schemas/staff';

@@ -6,12 +6,14 @@ import { checkoutRoutes } from './checkout';
 import { importRoutes } from './import';
 import { membershipRoutes } from './membership';
 import { shopRoutes } from './shop';
+import { staffRoutes } from './staff';
 
 export type { Access, RouteSpec, RouteTable } from './route-spec';
 
 /** Every route under `API_PREFIX`. Validation, access, OpenAPI and the app's client come from it. */
 export const routes = {
   ...shopRoutes,
+  ...staffRoutes,
   ...membershipRoutes,
   ...importRoutes,
   ...accountRoutes,

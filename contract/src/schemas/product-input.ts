@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { COLOUR_FAMILY_IDS } from '../rules/colours';
+import { FIELD_FAULTS } from '../rules/field-faults';
 import { SIZE_SCALE_IDS } from '../rules/size-scales';
 import { idSchema, instantSchema, lineOfText, minorSchema, optionalLine } from './common';
 import { AGE_BANDS, DROP_ACCESS, GENDERS, PRODUCT_STATUSES } from './product';
@@ -15,7 +16,7 @@ const prose = (max: number): z.ZodDefault<z.ZodString> =>
     .default('');
 
 const isBefore = (first: string, second: string): boolean => Date.parse(first) < Date.parse(second);
-const ENDS_AFTER_START = { path: ['endsAt'], message: 'Must be after the start' };
+const ENDS_AFTER_START = { path: ['endsAt'], message: FIELD_FAULTS.endsTooSoon };
 
 export const variantInputSchema = z.object({
   /** Without one, a variant is recognised by its colourway and size, or else by its SKU. */
@@ -96,7 +97,7 @@ export const collectionInputSchema = z
     slug: z
       .string()
       .max(64)
-      .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Use small letters, digits and hyphens'),
+      .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, FIELD_FAULTS.notASlug),
     title: lineOfText(120),
     season: optionalLine(60).default(''),
     copy: prose(5000),
@@ -124,6 +125,6 @@ export const dropInputSchema = z
   .refine(
     ({ access, memberEarlyAt, startsAt }) =>
       access !== 'membersEarly' || (memberEarlyAt !== null && isBefore(memberEarlyAt, startsAt)),
-    { path: ['memberEarlyAt'], message: 'Must be before the start' },
+    { path: ['memberEarlyAt'], message: FIELD_FAULTS.earlyTooLate },
   );
 export type DropInput = z.input<typeof dropInputSchema>;

@@ -15,6 +15,7 @@ import { catalogueRoutes } from '../modules/catalogue/routes';
 import { shopInfoRoutes } from '../modules/shop-info/routes';
 import { sizeRoutes } from '../modules/sizes/routes';
 import { wishlistRoutes } from '../modules/wishlist/routes';
+import { staffRoutes } from '../modules/staff/routes';
 import type { Shop } from '../shop';
 import type { Route } from './route';
 
@@ -42,4 +43,5 @@ export const apiRoutes: ((route: Route, shop: Shop) => void)[] = [
   rewardRoutes,
   // Staff
   importRoutes,
+  staffRoutes,
 ];

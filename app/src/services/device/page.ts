@@ -5,3 +5,6 @@ export const useBrowserBack: (active: boolean, onBack: () => void) => void = () 
 
 /** Every screen is already in a phone's bundle, so there is nothing to fetch ahead. */
 export const prefetchWhenIdle: (loaders: (() => Promise<unknown>)[]) => void = () => undefined;
+
+/** Has the browser ask before the tab is closed or reloaded. Returns what ends that. */
+export const warnBeforeUnload: () => (() => void) | undefined = () => undefined;

@@ -41,3 +41,9 @@ export function prefetchWhenIdle(loaders: (() => Promise<unknown>)[]): void {
   };
   setTimeout(() => void loadAll(), AFTER_FIRST_VIEW_MS);
 }
+
+export function warnBeforeUnload(): () => void {
+  const warn = (event: Event): void => event.preventDefault();
+  window.addEventListener('beforeunload', warn);
+  return () => window.removeEventListener('beforeunload', warn);
+}

@@ -1,9 +1,13 @@
 import type { PickedFile } from './pick-images';
 
 export function pickImages(most = 1): Promise<PickedFile[]> {
+  return pickFiles('image/*', most);
+}
+
+export function pickFiles(accept: string, most: number): Promise<PickedFile[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept: 'image/*',
+    accept,
     multiple: most > 1,
   });
   return new Promise(resolve => {

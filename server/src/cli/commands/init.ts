@@ -11,22 +11,13 @@ import kebabCase from 'lodash/kebabCase.js';
 import { z } from 'zod';
 import { systemClock } from '../../clock';
 import { REGION_DEFAULTS } from '../../modules/regions/defaults';
+import { countryNames, isCountry, isCurrency, isTimeZone } from '../../modules/regions/known-codes';
 import { createLiveShop, type LiveShopPlan } from '../../modules/shop-info/create-live-shop';
 import { listNeeds, unmetNeeds } from '../../modules/shop-info/live-needs';
 import { OperatorError } from '../../operator-error';
 import { report, withDatabase } from '../context';
 
-const countryNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-const isCountry = (code: string): boolean => /^[A-Z]{2}$/.test(code) && !!countryNames.of(code);
 const commaList = z.string().transform(list => list.split(/\s*,\s*/));
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
 
 const { shape } = regionSchema;
 const optionsSchema = z.object({
@@ -40,7 +31,7 @@ const optionsSchema = z.object({
   currency: z
     .string()
     .toUpperCase()
-    .refine(code => Intl.supportedValuesOf('currency').includes(code), 'must be such as GBP'),
+    .refine(isCurrency, 'must be such as GBP'),
   timeZone: z.string().refine(isTimeZone, 'must be such as Europe/London'),
   address: shape.seller.shape.address,
   language: shape.language,

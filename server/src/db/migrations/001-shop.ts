@@ -64,8 +64,12 @@ export const shopMigration = sqlMigration(`
     "pushToken" text,
     "wantsOrderUpdates" boolean not null default true,
     "wantsDropAlerts" boolean not null default true,
-    "memberSince" timestamptz not null
+    "memberSince" timestamptz not null,
+    -- Counts changes of role only.
+    version integer not null default 1
   );
+
+  create index on members (email) where "staffRegion" is not null;
 
   create table sessions (
     "tokenHash" id primary key,

@@ -143,6 +143,8 @@ export const catalogueMigration = sqlMigration(`
     region text not null references regions,
     name text not null,
     family text not null,
+    id id not null unique default gen_random_uuid()::text,
+    version integer not null default 1,
     primary key (region, name)
   );
 

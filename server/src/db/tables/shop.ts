@@ -19,6 +19,7 @@ export interface ShopTables {
     wantsOrderUpdates: Generated<boolean>;
     wantsDropAlerts: Generated<boolean>;
     memberSince: Date;
+    version: Generated<number>;
   };
   sessions: { tokenHash: string; shopperId: string; region: string; expiresAt: Date };
   follows: { shopperId: string; interestId: string };
