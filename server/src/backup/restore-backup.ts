@@ -11,7 +11,13 @@ import { findShopIdentity } from '../modules/shop-info/identity';
 import { OperatorError } from '../operator-error';
 import { END, FORMAT, MANIFEST, manifestSchema, type BackupTotals, type Manifest } from './archive';
 import { damaged, readArchive, type ArchiveEntry } from './read-archive';
-import { dropEverything, storedTables, whileUnlinked, type TableShape } from './schema-shape';
+import {
+  analyseLargeTables,
+  dropEverything,
+  storedTables,
+  whileUnlinked,
+  type TableShape,
+} from './schema-shape';
 import { insertRows } from './table-rows';
 
 type Entries = AsyncGenerator<ArchiveEntry, void>;
@@ -86,7 +92,7 @@ async function load(trx: Db, media: MediaStore, entries: Entries): Promise<Backu
     await sql`select setval(quote_ident(${name})::regclass, ${value})`.execute(trx);
   }
   await applyMigrations(trx);
-  await sql`analyze`.execute(trx);
+  await analyseLargeTables(trx);
   return totals;
 }
 

@@ -67,6 +67,18 @@ export async function dropEverything(trx: Db): Promise<void> {
   );
 }
 
+/** A table measured while it is tiny would get plans that scan it, and keep them as it grows. */
+export async function analyseLargeTables(trx: Db): Promise<void> {
+  const { rows } = await sql<{ statement: string }>`
+    select format('analyze %s', oid::regclass) as statement from pg_class
+    where relkind = 'r' and relnamespace = current_schema()::regnamespace
+      and pg_relation_size(oid) > 256 * 1024`.execute(trx);
+  await runAll(
+    trx,
+    rows.map(({ statement }) => statement),
+  );
+}
+
 /** Lets `load` fill tables in any order without firing triggers. References are checked after it. */
 export async function whileUnlinked<T>(trx: Db, load: () => Promise<T>): Promise<T> {
   const { rows } = await sql<{ before: string; after: string }>`

@@ -15,6 +15,8 @@ const CODE_FOR_STATUS: Record<number, ProblemCode> = {
 const UNSTORABLE_TEXT = new Set(['22021', '22P05', '22P02']);
 // Its codes for a number or a date beyond what a column holds.
 const OUT_OF_RANGE = new Set(['22003', '22007', '22008', '22009']);
+// The multipart parser's errors carry neither a status nor a code.
+const BROKEN_UPLOAD = /multipart|^Malformed part|^Premature close$/i;
 const RETRY_AFTER_SECONDS = 2;
 const MOST_FIELDS_NAMED = 20;
 
@@ -38,7 +40,8 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (OUT_OF_RANGE.has(error.code)) {
     return new Refusal('invalid_request', 'A number or a date is out of range.');
   }
-  const { statusCode = 500 } = error;
+  const isUpload = request.headers['content-type']?.toLowerCase().startsWith('multipart/');
+  const { statusCode = isUpload && BROKEN_UPLOAD.test(error.message) ? 400 : 500 } = error;
   if (statusCode < 500) {
     return new Refusal(CODE_FOR_STATUS[statusCode] ?? 'invalid_request', error.message);
   }

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import type { StaffRole } from '@shop/contract';
 import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
+import { restoreBackup } from '../backup/restore-backup';
 import { openTestDatabase } from '../db/test-database';
 import { createDemo } from '../demo/create-demo';
 import { buildServer } from '../http/build-server';
@@ -21,6 +22,8 @@ export interface TestShopOptions {
   /** Fills the shop with the demo's products and content. */
   stocked?: boolean;
   env?: Record<string, string>;
+  /** An archive to restore in place of the demo. */
+  backup?: string;
   clock?: TestClock;
   /** A PostgreSQL server in place of `TEST_DATABASE_URL`, or '' for the embedded engine. */
   serverUrl?: string;
@@ -50,7 +53,8 @@ export async function startTestShop(options: TestShopOptions = {}): Promise<Test
   const database = await openTestDatabase(options.serverUrl);
   const { db } = database;
   const media = await openMediaStore(join(dataDir, 'media'));
-  await createDemo(db, { empty: !stocked, now: clock.now(), media, report: () => undefined });
+  if (options.backup) await restoreBackup(db, media, options.backup);
+  else await createDemo(db, { empty: !stocked, now: clock.now(), media, report: () => undefined });
   const shop = await openShop({ database, clock, settings, log: pino({ level: 'error' }) });
   const app = buildServer(shop);
   // No sweeps run here, so each read stands in for the one that keeps the index fresh.

@@ -112,7 +112,7 @@ test('the log ties a request to its id, and holds no token, query or address', a
   expect(lines.join()).not.toMatch(/sesame|192\.0\.2/);
 });
 
-test('the OpenAPI document describes every route of the contract, and has a page', async () => {
+test("the OpenAPI document describes the contract's routes, and has a page", async () => {
   const { paths } = (await app.inject('/api/docs/json')).json();
   const described = Object.entries(paths).flatMap(([path, methods]) =>
     Object.keys(methods).map(

@@ -32,3 +32,19 @@ test('the shop lists its regions and its clock', async () => {
   expect(info).toMatchObject({ demo: true, now: t.clock.now().toISOString() });
   expect(info.regions.find(region => region.code === 'GB').deliveryFeeMinor).toBe(500);
 });
+
+test.each([
+  ['multipart/form-data', 'no boundary'],
+  ['multipart/form-data; boundary=b', '--b\r\nbroken'],
+  [
+    'multipart/form-data; boundary=b',
+    '--b\r\nContent-Disposition: form-data; name="sheet"; filename="a.csv"\r\n\r\ncut short',
+  ],
+])('a broken upload is refused: %s, %j', async (type, body) => {
+  const staff = await t.staff('merchandiser');
+  const answer = await staff.send('POST /staff/import', {
+    body,
+    headers: { 'content-type': type },
+  });
+  expect(answer.body).toMatchObject({ status: 400, code: 'invalid_request' });
+});
