@@ -4,14 +4,18 @@ import { accountStorage } from './storage';
 
 const STORAGE_KEY = 'order-key:1';
 
+/** Idempotency keys belong to one shopper, so they need not be unguessable. */
+export function newAttemptKey(): string {
+  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+}
+
 /**
  * The idempotency key of the order being placed. It is on the device before the call and stays
  * until the shopper has seen how the order ended, so no retry or restart can order twice.
  */
 export async function holdOrderKey(): Promise<string> {
   const held = await accountStorage.read<string>(STORAGE_KEY);
-  // Keys belong to one shopper, so this need not be unguessable.
-  const key = held ?? `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+  const key = held ?? newAttemptKey();
   await accountStorage.write(STORAGE_KEY, key);
   return key;
 }

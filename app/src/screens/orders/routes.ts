@@ -1,15 +1,20 @@
 import type { ScreenTable } from '../../navigation/screen-entry';
 
-const unbuilt = () => import('../../navigation/UnbuiltScreen').then(m => m.UnbuiltScreen);
-
 export type OrdersParams = {
   Orders: undefined;
   Order: { orderId: string; key?: string };
-  Return: { orderId: string; key?: string };
+  Return: { orderId: string; key?: string; as?: 'withdrawal' };
 };
 
 export const ordersScreens: ScreenTable<OrdersParams> = {
-  Orders: { link: 'orders', place: 'docked', load: unbuilt },
-  Order: { link: 'orders/:orderId', load: unbuilt },
-  Return: { link: 'orders/:orderId/return', load: unbuilt },
+  Orders: {
+    link: 'orders',
+    place: 'docked',
+    load: () => import('./OrdersScreen').then(m => m.OrdersScreen),
+  },
+  Order: { link: 'orders/:orderId', load: () => import('./OrderScreen').then(m => m.OrderScreen) },
+  Return: {
+    link: 'orders/:orderId/return',
+    load: () => import('./ReturnScreen').then(m => m.ReturnScreen),
+  },
 };
