@@ -61,6 +61,18 @@ export default defineConfig(({ mode }) => ({
       "BackHandler.addEventListener('hardwareBackPress', this.onBackButtonPress)",
       'null',
     ),
+    // A list that is taken out of the layout measures itself as empty, and loses its position.
+    mend(
+      /native-stack\/lib\/module\/views\/NativeStackView\.js$/,
+      "display: visible ? 'flex' : 'none'",
+      "visibility: visible ? undefined : 'hidden'",
+    ),
+    // Recycled rows keep their first place in the document, where Tab and screen readers follow it.
+    mend(
+      /flash-list\/dist\/recyclerview\/ViewHolderCollection\.js$/,
+      'Array.from(renderStack.entries(), ',
+      'Array.from([...renderStack].sort((a, b) => a[1].index - b[1].index), ',
+    ),
   ],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: {

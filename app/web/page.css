@@ -60,6 +60,9 @@ textarea:focus-visible {
   width: 100%;
   height: 100%;
 }
+.picture.contain {
+  mix-blend-mode: darken;
+}
 .backdrop {
   backdrop-filter: blur(4px);
 }

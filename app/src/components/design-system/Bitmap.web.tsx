@@ -5,7 +5,7 @@ export function Bitmap({ uri, alt, fit, eager }: BitmapProps): ReactElement {
   const [brokenUri, setBrokenUri] = useState<string>();
   return (
     <img
-      className="picture"
+      className={`picture ${fit}`}
       loading={eager ? 'eager' : 'lazy'}
       fetchPriority={eager ? 'high' : 'auto'}
       decoding="async"

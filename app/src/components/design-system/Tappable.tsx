@@ -69,7 +69,7 @@ export function Tappable({
       style={[
         glide,
         style,
-        hovered && !disabled && styles.hovered,
+        hovered && !disabled && !selected && styles.hovered,
         pressed && (flat ? styles.dimmed : styles.shrunk),
       ]}
       {...rest}

@@ -1,16 +1,21 @@
 import type { ProductCard as Card } from '@shop/contract';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/use-format';
 import { go } from '../../navigation/go';
 import { rememberCard } from '../../services/products';
-import { colours, radius, space } from '../../theme';
+import { colours, radius, space, typeScale } from '../../theme';
 import { useCardText } from '../../translations/card';
 import { Badge, Picture, Tappable, Text } from '../design-system';
 import { HeartButton } from './HeartButton';
 import { Price, spokenPrice } from './Price';
 
 const MOST_SWATCHES = 5;
+const MOST_LINES = 4;
+
+/** Room for a title of two lines, the kind, the price and the swatches. */
+const wordsHeight = (): number =>
+  space[8] + space[20] + MOST_LINES * typeScale.small.lineHeight * PixelRatio.getFontScale();
 
 function badgeOf({
   soldOut,
@@ -81,8 +86,8 @@ export const ProductCard = memo(function ProductCard({
             <Badge label={badgeText} accent={badge === 'members'} style={styles.badge} />
           )}
         </View>
-        <View style={styles.words}>
-          <Text variant="small" weight="medium" numberOfLines={1} testID="card-title">
+        <View style={[styles.words, { minHeight: wordsHeight() }]}>
+          <Text variant="small" weight="medium" numberOfLines={2} testID="card-title">
             {title}
           </Text>
           <Text variant="small" colour="muted" numberOfLines={1}>

@@ -5,7 +5,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { Field, IconButton } from '../../components/design-system';
 import { BackButton, Column, Screen } from '../../components/layout';
 import { goBack, useParams, useSetParams } from '../../navigation/go';
-import { gutter, sizes, space } from '../../theme';
+import { gutter, space } from '../../theme';
 import { useShopText } from '../../translations/shop';
 import { ProductGrid } from './components/ProductGrid';
 import { RangeTabs } from './components/RangeTabs';
@@ -108,7 +108,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space[12],
-    minHeight: sizes.topBar,
+    paddingTop: space[12],
+    paddingBottom: space[4],
     paddingHorizontal: gutter.grid,
   },
   field: { flex: 1 },

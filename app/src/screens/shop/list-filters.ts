@@ -101,3 +101,7 @@ export function without(names: readonly FilterName[]): Partial<Filters> {
   });
   return Object.assign({}, ...changes);
 }
+
+export function fullestFirst<T extends { count: number }>(values: readonly T[]): T[] {
+  return [...values].sort((a, b) => b.count - a.count);
+}

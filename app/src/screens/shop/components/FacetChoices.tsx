@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, Row, Stack, Text } from '../../../components/design-system';
 import { useRegion } from '../../../context/region';
 import { colours, radius, space } from '../../../theme';
+import { useShopText } from '../../../translations/shop';
+import { SizeCell } from './SizeCell';
 import { toggled, type FacetName, type Filters } from '../list-filters';
 
 type Option = FacetValue & { swatch?: string };
@@ -14,13 +16,20 @@ interface Group {
   options: Option[];
 }
 
+/** A group for each top category that has others beneath it, then the rest together. */
 function categoryGroups(categories: Facets['category']): Group[] {
-  const groups: Group[] = [];
+  const families: Option[][] = [];
   for (const category of categories) {
-    if (category.parent === null || groups.length === 0) groups.push({ options: [] });
-    groups.at(-1)?.options.push(category);
+    if (category.parent === null) families.push([]);
+    families.at(-1)?.push(category);
   }
-  return groups;
+  const groups = families.flatMap(([top, ...beneath]) => {
+    if (!top || beneath.length === 0) return [];
+    const all = { ...top, label: useShopText.t('range.all') };
+    return { heading: top.label, options: [all, ...beneath] };
+  });
+  const lone = families.filter(({ length }) => length === 1).flat();
+  return lone.length > 0 ? [...groups, { options: lone }] : groups;
 }
 
 function groupsOf(name: FacetName, facets: Facets, language: Language): Group[] {
@@ -44,15 +53,19 @@ const OptionChip = memo(function OptionChip({
   selected: boolean;
   onToggle: (value: string) => void;
 }): ReactElement {
+  const shared = {
+    label,
+    count,
+    selected,
+    onPress: () => onToggle(value),
+    testID: `filter-${name}-${value}`,
+  };
+  if (name === 'size') return <SizeCell {...shared} />;
   return (
     <Chip
       role="checkbox"
-      label={label}
-      count={count}
-      selected={selected}
+      {...shared}
       leading={!!swatch && <View style={[styles.swatch, { backgroundColor: swatch }]} />}
-      onPress={() => onToggle(value)}
-      testID={`filter-${name}-${value}`}
     />
   );
 });
@@ -81,7 +94,7 @@ export function FacetChoices({ name, facets, chosen, onChange }: FacetChoicesPro
               {heading}
             </Text>
           )}
-          <Row wrap style={styles.options}>
+          <Row wrap style={name !== 'size' && styles.options}>
             {options.map(option => (
               <OptionChip
                 key={option.value}

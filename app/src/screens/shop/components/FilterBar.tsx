@@ -40,6 +40,14 @@ export function FilterBar({ browsing, onOpen }: FilterBarProps): ReactElement {
         onPress={() => onOpen('all')}
         testID="list-chip-filters"
       />
+      {people.length === 0 && (
+      <Chip
+        icon={Ruler}
+        label={t('filter.ourSizes')}
+        onPress={() => go('OurSizes')}
+        testID="list-chip-our-sizes"
+      />
+)}
       {people.map(person => (
         <Chip
           key={person.id}
@@ -59,12 +67,6 @@ export function FilterBar({ browsing, onOpen }: FilterBarProps): ReactElement {
           testID={`list-chip-${name}`}
         />
       ))}
-      <Chip
-        icon={Ruler}
-        label={t('filter.ourSizes')}
-        onPress={() => go('OurSizes')}
-        testID="list-chip-our-sizes"
-      />
     </Strip>
   );
 }

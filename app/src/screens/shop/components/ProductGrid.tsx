@@ -112,5 +112,5 @@ export function ProductGrid({ browsing, lead }: ProductGridProps): ReactElement 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   pinned: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  row: { flexDirection: 'row', gap: GAP, paddingHorizontal: gutter.grid, paddingBottom: space[24] },
+  row: { flexDirection: 'row', gap: GAP, paddingHorizontal: gutter.grid, paddingBottom: space[16] },
 });

@@ -21,7 +21,7 @@ import { useRangePage } from '../../../services/products';
 import { usePeople } from '../../../services/sizes';
 import { gutter, sizes, space } from '../../../theme';
 import { useShopText } from '../../../translations/shop';
-import { paramsFor, type FacetName, type Filters } from '../list-filters';
+import { fullestFirst, paramsFor, type FacetName, type Filters } from '../list-filters';
 import { FeaturedCollection } from './CollectionHero';
 import { CollectionTile } from './CollectionTile';
 import { DoorwayTile } from './DoorwayTile';
@@ -40,7 +40,7 @@ const MOST_CATEGORIES = 12;
 /** The fullest categories that have none beneath them, in the tree's order. */
 function leafCategories({ categories }: RangePage): Doorway[] {
   const leaves = categories.filter(({ value }) => !categories.some(c => c.parent === value));
-  const fullest = [...leaves].sort((a, b) => b.count - a.count).slice(0, MOST_CATEGORIES);
+  const fullest = fullestFirst(leaves).slice(0, MOST_CATEGORIES);
   return leaves.filter(leaf => fullest.includes(leaf));
 }
 
@@ -68,7 +68,7 @@ function Shortcuts({ range, page }: PageProps): ReactElement {
 
 function Sections({ range, page }: PageProps): ReactElement {
   const t = useShopText();
-  const { isPhone, isWide } = useLayout();
+  const { isPhone, isWide, contentWidth } = useLayout();
   const [featured, ...others] = page.collections;
   const tiles = (title: string, facet: FacetName, items: Doorway[]): ReactNode =>
     items.length > 0 && (
@@ -95,7 +95,7 @@ function Sections({ range, page }: PageProps): ReactElement {
       {page.sports.length > 0 && (
         <Section title={t('landing.sports')}>
           <Strip bleed gap={12}>
-            {page.sports.map(doorway => (
+            {fullestFirst(page.sports).map(doorway => (
               <DoorwayTile
                 key={doorway.value}
                 round
@@ -116,7 +116,7 @@ function Sections({ range, page }: PageProps): ReactElement {
                 key={collection.id}
                 collection={collection}
                 range={range}
-                width={isPhone ? 280 : 412}
+                width={Math.min(412, contentWidth - (others.length > 1 ? space[48] : 2 * gutter.grid))}
               />
             ))}
           </Strip>

@@ -5,7 +5,7 @@ import { go } from '../../../navigation/go';
 import { useProductList } from '../../../services/products';
 import { useShopText } from '../../../translations/shop';
 import { useRecentSearches } from '../hooks/use-recent-searches';
-import { paramsFor } from '../list-filters';
+import { fullestFirst, paramsFor } from '../list-filters';
 
 const MOST_WAYS_IN = 12;
 
@@ -54,8 +54,7 @@ export function SearchStart({ onSearch }: { onSearch: (words: string) => void })
             {title}
           </Text>
           <Row wrap style={{ rowGap: 2 }}>
-            {[...values]
-              .sort((a, b) => b.count - a.count)
+            {fullestFirst(values)
               .slice(0, MOST_WAYS_IN)
               .map(({ value, label }) => (
                 <Chip
