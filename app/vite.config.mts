@@ -67,6 +67,12 @@ export default defineConfig(({ mode }) => ({
       "display: visible ? 'flex' : 'none'",
       "visibility: visible ? undefined : 'hidden'",
     ),
+    // A tab that is only covered by another can still be reached with the keyboard.
+    mend(
+      /bottom-tabs\/lib\/module\/views\/BottomTabView\.js$/,
+      'zIndex: isFocused ? 0 : -1',
+      "visibility: isFocused ? undefined : 'hidden'",
+    ),
     // Recycled rows keep their first place in the document, where Tab and screen readers follow it.
     mend(
       /flash-list\/dist\/recyclerview\/ViewHolderCollection\.js$/,

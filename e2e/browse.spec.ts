@@ -28,9 +28,14 @@ test("a parent finds trainers in a child's size", async ({ page }) => {
   await enterAsGuest(page, '/shop');
   await page.getByTestId('shop-tab-kids').click();
   await expect(page.getByRole('heading', { name: 'Shop by age' })).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(page.getByTestId('shop-landing-kids')).toBeFocused();
   await expectAccessible(page);
 
-  await page.getByTestId('shop-landing-kids').getByRole('link', { name: 'Shoes', exact: true }).click();
+  await page
+    .getByTestId('shop-landing-kids')
+    .getByRole('link', { name: 'Shoes', exact: true })
+    .click();
   await page.getByTestId('list-chip-our-sizes').click();
   await page.getByTestId('sizes-button-add').click();
   await page.getByTestId('sizes-field-nickname').fill('Mia');
@@ -96,7 +101,9 @@ test('filter, open, go back', async ({ page }) => {
 test('an empty list says which filter to drop, and how many that gives', async ({ page }) => {
   const { total } = await list('gender=men&sport=running');
   await enterAsGuest(page, '/products?gender=men&sport=running&maxPrice=1&sort=sideways');
-  await expect(page.getByText(`Without the price limits there are ${total} products.`)).toBeVisible();
+  await expect(
+    page.getByText(`Without the price limits there are ${total} products.`),
+  ).toBeVisible();
   await expectAccessible(page);
   await page.getByTestId('list-button-widen').click();
   await expect(page.getByTestId('list-total')).toHaveText(`${total} products`);
@@ -144,14 +151,20 @@ test('collection to bag', async ({ page }) => {
 
   const { title } = mens.items.find(({ memberExclusive, drop }) => !memberExclusive && !drop);
   await shown(page, 'card-title').getByText(title, { exact: true }).first().click();
-  await page.getByTestId('product-size').and(page.locator(':not([aria-disabled=true])')).first().click();
+  await page
+    .getByTestId('product-size')
+    .and(page.locator(':not([aria-disabled=true])'))
+    .first()
+    .click();
   await page.getByTestId('product-button-add').click();
   await page.getByTestId('product-button-view-bag').click();
   await expect(page.getByTestId('bag-line')).toContainText(title);
   await expectAccessible(page);
 });
 
-test('a collection that has not begun counts down, and an unknown one leads on', async ({ page }) => {
+test('a collection that has not begun counts down, and an unknown one leads on', async ({
+  page,
+}) => {
   const [next] = (await api('GET /collections?region=DE')).upcoming;
   await page.setViewportSize(NARROW);
   await enterAsGuest(page, `/collections/${next.slug}`, 'DE');
@@ -169,9 +182,16 @@ test('the grid pages to the end with few rows mounted, in reading order', async 
   await enterAsGuest(page, '/products');
   await expect(page.getByTestId('list-total')).toHaveText(`${total} products`);
   const rowTops = () =>
-    page.getByTestId('list-row').evaluateAll(rows =>
-      rows.map(row => Math.round(row.getBoundingClientRect().top - row.closest('[data-testid=list-grid] > * > *').getBoundingClientRect().top)),
-    );
+    page
+      .getByTestId('list-row')
+      .evaluateAll(rows =>
+        rows.map(row =>
+          Math.round(
+            row.getBoundingClientRect().top -
+              row.closest('[data-testid=list-grid] > * > *').getBoundingClientRect().top,
+          ),
+        ),
+      );
   const seen = new Set();
   await expect
     .poll(
@@ -188,7 +208,10 @@ test('the grid pages to the end with few rows mounted, in reading order', async 
     .toBeGreaterThanOrEqual(Math.ceil(total / 2));
 });
 
-test('offline, a list that was browsed stays readable and says how old it is', async ({ page, context }) => {
+test('offline, a list that was browsed stays readable and says how old it is', async ({
+  page,
+  context,
+}) => {
   const mens = await list('gender=men');
   await enterAsGuest(page, '/products?gender=men');
   await expectFirstCards(page, mens);
