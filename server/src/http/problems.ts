@@ -16,7 +16,7 @@ const UNSTORABLE_TEXT = new Set(['22021', '22P05', '22P02']);
 // Its codes for a number or a date beyond what a column holds.
 const OUT_OF_RANGE = new Set(['22003', '22007', '22008', '22009']);
 // The multipart parser's errors carry neither a status nor a code.
-const BROKEN_UPLOAD = /multipart|^Malformed part|^Premature close$/i;
+const BROKEN_UPLOAD = /multipart|^Premature close$/i;
 const RETRY_AFTER_SECONDS = 2;
 const MOST_FIELDS_NAMED = 20;
 

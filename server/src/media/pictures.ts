@@ -1,5 +1,6 @@
 import once from 'lodash/once.js';
 import { refuse } from '../refusal';
+import { renderApart } from './renderer';
 
 export const MOST_UPLOAD_BYTES = 15 * 1024 * 1024;
 const MOST_UPLOAD_PIXELS = 64_000_000;
@@ -36,11 +37,11 @@ export async function cleanUpload(bytes: Uint8Array): Promise<Buffer> {
 }
 
 /** A drawing scales to any width; a photograph is never made larger than it is. */
-export async function renderWebp(original: Buffer, width: number): Promise<Buffer> {
-  const sharp = await loadSharp();
+export function renderWebp(original: Buffer, width: number): Promise<Buffer> {
   const isDrawing = original.toString('latin1', 0, 64).trimStart().startsWith('<');
-  return sharp(original)
-    .resize({ width, withoutEnlargement: !isDrawing })
-    .webp({ quality: isDrawing ? 88 : 80, effort: 2, smartSubsample: isDrawing })
-    .toBuffer();
+  return renderApart({
+    original,
+    resize: { width, withoutEnlargement: !isDrawing },
+    webp: { quality: isDrawing ? 88 : 80, effort: 2, smartSubsample: isDrawing },
+  });
 }
