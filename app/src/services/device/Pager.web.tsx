@@ -16,10 +16,12 @@ export function Pager({
   const placed = useRef(false);
   const settling = useRef<number>(undefined);
   useLayoutEffect(() => {
-    strip.current?.scrollTo({
-      left: page * strip.current.clientWidth,
-      behavior: placed.current ? 'auto' : 'instant',
-    });
+    // Measuring forces a layout, which a pager that opens on its first page can do without.
+    if (placed.current || page > 0)
+      strip.current?.scrollTo({
+        left: page * strip.current.clientWidth,
+        behavior: placed.current ? 'auto' : 'instant',
+      });
     placed.current = true;
   }, [page]);
   // Pages passed on the way to another are not reported.

@@ -72,8 +72,9 @@ export function ProductPage({
   query: UseQueryResult<Product>;
 }): ReactElement {
   const { isWide, contentWidth, height } = useLayout();
-  // Deferred, so that the first frame after a tap holds only what the card had.
-  const product = useDeferredValue(query.data, undefined);
+  // The first frame after a tap holds only the picture, name and price.
+  const painted = useDeferredValue(true, false);
+  const product = useDeferredValue(painted ? query.data : undefined);
   const selection = useSelection(card, product);
   const { colourwayId, variant } = selection;
   const colourway = card.colourways.find(({ id }) => id === colourwayId);
@@ -98,7 +99,7 @@ export function ProductPage({
       title={card.title}
       hideTitle
       width="wide"
-      right={actions}
+      right={painted && actions}
       footer={!isWide && buyBar}
       contentStyle={styles.content}
       testID="product-screen"
@@ -114,8 +115,11 @@ export function ProductPage({
         <Stack gap={16} style={isWide ? styles.wideDetails : styles.details}>
           <Heading card={card} price={variant ? { ...variant, priceVaries: false } : card} />
           <OfflineBanner updatedAt={query.dataUpdatedAt} />
-          <Swatches card={card} product={product} selection={selection} />
-          <QueryView query={loaded} skeleton={<SkeletonRows count={4} height={sizes.button} />}>
+          {painted && <Swatches card={card} product={product} selection={selection} />}
+          <QueryView
+            query={loaded}
+            skeleton={painted && <SkeletonRows count={4} height={sizes.button} />}
+          >
             {shown => (
               <>
                 <SizeSection product={shown} selection={selection} />
