@@ -13,10 +13,10 @@ import { useOnline } from '../../../services/online';
 import { refreshQueues } from '../../../services/queues';
 import { useCommonText } from '../../../translations/common';
 
-interface QueueActionProps extends Pick<ButtonProps, 'label' | 'variant' | 'testID'> {
-  run: () => Promise<unknown>;
+interface QueueActionProps<Result> extends Pick<ButtonProps, 'label' | 'variant' | 'testID'> {
+  run: () => Promise<Result>;
   /** Said once it has worked. */
-  done: string;
+  done: string | ((result: Result) => string);
   /** Asked first, in a dialog that also holds `children`. */
   question?: { title: string; message: string; danger?: boolean };
   /** Whether what was typed in the dialog can be sent. */
@@ -25,21 +25,21 @@ interface QueueActionProps extends Pick<ButtonProps, 'label' | 'variant' | 'test
 }
 
 /** A button that changes something in a queue, and then reads the queue again. */
-export function QueueAction({
+export function QueueAction<Result>({
   run,
   done,
   question,
   check,
   children,
   ...button
-}: QueueActionProps): ReactElement {
+}: QueueActionProps<Result>): ReactElement {
   const common = useCommonText();
   const [asking, setAsking] = useState(false);
   const { mutate, reset, error, isPending } = useMutation({
     mutationFn: run,
-    onSuccess() {
+    onSuccess(result) {
       setAsking(false);
-      showSnackbar(done);
+      showSnackbar(typeof done === 'string' ? done : done(result));
       return refreshQueues();
     },
     onError(failure) {

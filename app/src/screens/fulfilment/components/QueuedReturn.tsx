@@ -26,7 +26,11 @@ function Receive({ request }: { request: StaffReturn }): ReactElement {
   return (
     <QueueAction
       label={t('receive.label')}
-      done={t('receive.done', { number })}
+      done={closed =>
+        t(closed.lines.some(line => line.replaced) ? 'receive.doneSend' : 'receive.done', {
+          number,
+        })
+      }
       question={{ title: t('receive.title', { number }), message: t('receive.message') }}
       check={async () => !hasTracking() || form.check()}
       run={() => sendReceipt(id, { received, tracking: hasTracking() ? form.read() : undefined })}

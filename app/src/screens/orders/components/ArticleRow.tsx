@@ -1,7 +1,8 @@
 import type { Article } from '@shop/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Picture, Row, Stack, Text } from '../../../components/design-system';
+import { space } from '../../../theme';
 
 const PICTURE_WIDTH = 60;
 
@@ -23,14 +24,14 @@ export function ArticleRow({
   return (
     <Row gap={12}>
       <Picture path={imagePath} alt="" width={PICTURE_WIDTH} style={styles.picture} />
-      <Stack gap={0} grow style={styles.words}>
+      <Stack gap={0} grow>
         <Text variant="small" weight="medium">
           {quantity ? `${quantity} × ${title}` : title}
         </Text>
         <Text variant="small" colour="muted">
           {[[colour, size].filter(Boolean).join(' · '), ...notes].filter(Boolean).join('\n')}
         </Text>
-        {children}
+        {!!children && <View style={styles.control}>{children}</View>}
       </Stack>
     </Row>
   );
@@ -38,5 +39,5 @@ export function ArticleRow({
 
 const styles = StyleSheet.create({
   picture: { width: PICTURE_WIDTH },
-  words: { alignItems: 'flex-start' },
+  control: { alignSelf: 'flex-start', marginTop: space[8] },
 });

@@ -1,7 +1,7 @@
 import { isToPay, type Order } from '@shop/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Picture, Row, Tappable, Text } from '../../../components/design-system';
+import { Picture, Row, Stack, Tappable, Text } from '../../../components/design-system';
 import { useFormat } from '../../../i18n/use-format';
 import { go } from '../../../navigation/go';
 import { useOrdersText } from '../../../translations/orders';
@@ -16,13 +16,14 @@ export function OrderSummary({ order }: { order: Order }): ReactElement {
   const { money, date } = useFormat(order.region);
   const title = t('number', { number: order.number });
   const count = order.lines.reduce((sum, line) => sum + line.quantity, 0);
+  const titles = [...new Set(order.lines.map(line => line.title))].join(', ');
   const facts = [date(order.createdAt), t('items', { count }), money(order.totalMinor)];
   const states = [t(`status.${order.status}`), ...(isToPay(order) ? [t('toPay')] : [])];
   return (
     <Tappable
       flat
       role="link"
-      label={[title, ...states, ...facts].join(', ')}
+      label={[title, ...states, titles, ...facts].join(', ')}
       onPress={() => go('Order', { orderId: order.id })}
       testID="orders-row"
     >
@@ -38,9 +39,14 @@ export function OrderSummary({ order }: { order: Order }): ReactElement {
             />
           ))}
         </Row>
-        <Text variant="small" colour="muted">
-          {facts.join(' · ')}
-        </Text>
+        <Stack gap={0}>
+          <Text variant="small" weight="medium" numberOfLines={1}>
+            {titles}
+          </Text>
+          <Text variant="small" colour="muted">
+            {facts.join(' · ')}
+          </Text>
+        </Stack>
       </Card>
     </Tappable>
   );
