@@ -77,7 +77,7 @@ Vantor Tights;women;Black;S;45,00;6;tights.png`;
   const run = page.getByTestId('import-button-run');
   await pickFiles(page, 'import-pick-sheet', sheet(season('a lot')));
   await run.click();
-  await expect(shown(page, 'Row 2 · Price')).toBeVisible();
+  await expect(shown(page, 'Row 2 · Price').first()).toBeVisible();
   await expectAccessible(page);
 
   await pickFiles(page, 'import-pick-sheet', sheet(season('89,95')));

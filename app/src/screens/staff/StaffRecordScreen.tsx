@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { QueryView } from '../../components/design-system';
 import { Screen } from '../../components/layout';
 import { useParams } from '../../navigation/go';
-import { useRecord } from '../../services/staff';
+import { showStaffChange, useRecord } from '../../services/staff';
 import { useStaffText } from '../../translations/staff';
 import { NotFoundScreen } from '../not-found/NotFoundScreen';
 import { RecordEditor } from './components/RecordEditor';
@@ -14,7 +14,10 @@ function LoadedRecord({ kind, id }: { kind: RecordKind; id?: string }): ReactEle
   const query = useRecord(kind, id);
   const title = t(`kinds.${kind}.${id ? 'edit' : 'add'}`);
   if (query.data !== undefined) {
-    const reload = (): void => void query.refetch();
+    const reload = (): void => {
+ showStaffChange();
+ void query.refetch();
+};
     return <RecordEditor key={query.dataUpdatedAt} {...{ kind, title, reload }} record={query.data} />;
   }
   return (
