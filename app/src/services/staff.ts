@@ -72,6 +72,9 @@ export async function workIn(staffRegion: string, id: string): Promise<void> {
   await saveRecord('team', { ...own, staffRegion, roles, storeId: null }, id);
 }
 
+/** The mutation key of uploads, which a form waits for before it can be saved. */
+export const UPLOADS = ['staff', 'upload'];
+
 export async function uploadPicture({ file }: PickedFile): Promise<string> {
   const form = new FormData();
   form.append('file', file);

@@ -1,12 +1,12 @@
 import { isRemovable, type RecordKind, type RemovableKind, type SavedRecord } from '@shop/contract';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Banner, Button, ConfirmDialog, OfflineBanner, showProblem, showSnackbar } from '../../../components/design-system';
 import { Screen } from '../../../components/layout';
 import { describeProblem } from '../../../i18n/describe-problem';
 import { goBack } from '../../../navigation/go';
 import { hasProblem } from '../../../services/api-failure';
-import { removeRecord } from '../../../services/staff';
+import { removeRecord, UPLOADS } from '../../../services/staff';
 import { useCommonText } from '../../../translations/common';
 import { useStaffText } from '../../../translations/staff';
 import { FORMS } from '../forms';
@@ -47,6 +47,7 @@ export function RecordEditor({ kind, title, record, reload }: RecordEditorProps)
   const common = useCommonText();
   const { fields, previewed } = FORMS[kind];
   const { draft, isChanged, submit, saving } = useRecordForm(kind, record);
+  const isUploading = useIsMutating({ mutationKey: UPLOADS }) > 0;
   const [isRemoved, setRemoved] = useState(false);
   // The shop keeps a product without a price off sale, whatever its form said.
   const keptAsDraft = saving.data?.status === 'draft' && saving.variables?.status === 'live';
@@ -64,7 +65,7 @@ export function RecordEditor({ kind, title, record, reload }: RecordEditorProps)
   const footer = (
     <>
       {!!message && <Banner tone="error" message={message} action={action} testID="staff-banner-problem" />}
-      <Button label={common('save')} busy={saving.isPending} onPress={submit} testID="staff-button-save" />
+      <Button label={common('save')} busy={saving.isPending || isUploading} onPress={submit} testID="staff-button-save" />
     </>
   );
   return (

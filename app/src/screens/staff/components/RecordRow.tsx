@@ -24,7 +24,7 @@ export function RecordRow({ row, trailing, ...press }: RecordRowProps): ReactEle
       {!!row.imagePath && <Picture path={row.imagePath} alt="" width={THUMBNAIL} aspectRatio={1} style={styles.thumbnail} />}
       <Stack gap={0} grow style={styles.words}>
         <Text>{row.title}</Text>
-        <Row wrap gap={4}>
+        <Row wrap style={styles.facts}>
           {row.state && state && <StatusPill label={state} tone={TONES[row.state]} />}
           <Text variant="small" colour="muted" style={styles.detail}>{detail}</Text>
         </Row>
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
   row: { paddingVertical: space[8], minHeight: 64, columnGap: space[12], rowGap: 0, justifyContent: 'flex-end' },
   words: { flexBasis: 150 },
   thumbnail: { width: THUMBNAIL },
+  facts: { rowGap: 0, marginTop: space[4] },
   detail: { flexShrink: 1 },
 });

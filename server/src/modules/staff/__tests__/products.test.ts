@@ -75,6 +75,15 @@ test('a size that is removed and added again takes the stock that is typed', asy
   expect(body.colourways[0].variants.map(({ stock }) => stock.warehouse)).toEqual([5, 2]);
 });
 
+test('a product that is put among the shoes later gets shoe sizes', async () => {
+  const details = { title: 'Kestrel', gender: 'men', sizes: ['9'] };
+  const [unplaced, shoe] = [await add(details), await add({ ...details, category: ['Shoes'] })];
+  const { body } = await change(staff, 'products', unplaced, { category: ['Shoes'] });
+  expect(variantOf(body).sizeScale).toBe(variantOf(shoe).sizeScale);
+  const { body: trousers } = await change(staff, 'products', body, { category: ['Trousers'] });
+  expect(variantOf(trousers).sizeScale).not.toBe(variantOf(shoe).sizeScale);
+});
+
 test('archiving takes a product out of Shop, and staff still find it by SKU', async () => {
   const product = await add();
   await change(staff, 'products', product, { status: 'archived' });

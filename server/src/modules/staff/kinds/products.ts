@@ -48,6 +48,18 @@ const withVariants = <P extends Pick<Product, 'colourways'>>(product: P, change:
   colourways: product.colourways.map(colourway => ({ ...colourway, variants: colourway.variants.map(change) })),
 });
 
+/** A scale that a form only carried along is inferred again once what it came from has changed. */
+function withoutOutdatedScales(product: Product, stored?: Product): Product {
+  if (!stored) return product;
+  const basis = ({ category, gender, ageBands }: Product): string => [category, gender, ageBands].join();
+  const known = new Map(variantsOf(stored).map(variant => [variant.id, variant]));
+  return withVariants(product, variant => {
+    const was = known.get(variant.id);
+    const isOutdated = basis(product) !== basis(stored) || variant.size !== was?.size;
+    return isOutdated && variant.sizeScale === was?.sizeScale ? { ...variant, sizeScale: undefined } : variant;
+  });
+}
+
 export const products: Editable<Product> = {
   table: 'products',
   row: {
@@ -81,7 +93,10 @@ export const products: Editable<Product> = {
 
   async write(product, { shop, db, region, before }) {
     const now = shop.clock.now();
-    const input = withVariants(product, variant => (variant.id ? { ...variant, stock: {} } : variant));
+    const [stored] = before ? await readProducts(db, region, { ids: [before.id] }) : [];
+    const input = withVariants(withoutOutdatedScales(product, stored), variant =>
+      variant.id ? { ...variant, stock: {} } : variant,
+    );
     const options = { region: shop.regions.get(region), now, stock: 'all' } as const;
     const [{ id, outcome }] = (await saveProducts(db, options, [{ ...input, id: before?.id }])) as [SavedProduct];
     const adjustments = stockAdjustments(product);

@@ -8,7 +8,7 @@ import { Button, FieldFrame, IconButton, Picture, Row, showProblem, Stack } from
 import { describeProblem } from '../../../../i18n/describe-problem';
 import { hasProblem } from '../../../../services/api-failure';
 import { pickImages, type PickedFile } from '../../../../services/device/pick-images';
-import { uploadPicture } from '../../../../services/staff';
+import { uploadPicture, UPLOADS } from '../../../../services/staff';
 import { useStaffText } from '../../../../translations/staff';
 import { listIn, movedTo, toggled, type InputProps } from './input-props';
 
@@ -20,6 +20,7 @@ export function PicturesInput({ spec, path, value, frame, onChange }: InputProps
   const paths = listIn(value);
   const several = spec.type === 'pictures';
   const upload = useMutation({
+    mutationKey: UPLOADS,
     async mutationFn(files: PickedFile[]) {
       for (const file of files) {
         const added = await uploadPicture(file);

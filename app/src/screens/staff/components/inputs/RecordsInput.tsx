@@ -10,6 +10,7 @@ import { Button, FieldFrame, Icon, IconButton, QueryView, Row, Sheet, Stack } fr
 import { useRowsById } from '../../../../services/staff';
 import { useCommonText } from '../../../../translations/common';
 import { useStaffText } from '../../../../translations/staff';
+import { wordIfAny } from '../../forms/wording';
 import { RecordRow } from '../RecordRow';
 import { RecordSearch } from '../RecordSearch';
 import { isLocked, listIn, movedTo, toggled, type InputProps } from './input-props';
@@ -74,7 +75,7 @@ export function RecordsInput(props: InputProps): ReactElement {
   };
   return (
     <FieldFrame {...frame}>
-      {!locked && <Button variant="outlined" compact icon={Plus} label={t('order.choose', { label: t(`fields.${spec.name}`) })} onPress={() => setPicking(true)} testID={`staff-field-${path}`} />}
+      {!locked && <Button variant="outlined" compact icon={Plus} label={wordIfAny(`choose.${spec.name}`, common('choose'))} onPress={() => setPicking(true)} testID={`staff-field-${path}`} />}
       {ids.length > 0 && <Chosen kind={kind} ids={ids} onChange={locked ? undefined : set} />}
       <Sheet visible={picking} title={frame.label} onClose={close} footer={several && <Button label={`${common('done')} (${ids.length})`} onPress={close} testID="staff-picker-done" />}>
         <RecordSearch kind={kind}>
@@ -83,7 +84,7 @@ export function RecordsInput(props: InputProps): ReactElement {
               {several && <Button variant="text" compact label={t('order.addAll', { shown: rows.length })} onPress={() => set([...new Set([...ids, ...rows.map(({ id }) => id)])])} testID="staff-picker-all" />}
               {rows.map(row => {
                 const selected = ids.includes(row.id);
-                return <RecordRow key={row.id} {...{ row, selected }} role="checkbox" onPress={() => pick(row.id)} trailing={<Icon icon={selected ? Check : Plus} colour={selected ? 'ink' : 'inactive'} />} />;
+                return <RecordRow key={row.id} {...{ row, selected }} role="checkbox" onPress={() => pick(row.id)} trailing={<Icon icon={selected ? Check : Plus} colour={selected ? 'ink' : 'muted'} />} />;
               })}
               {more}
             </Stack>

@@ -64,6 +64,7 @@ export function TypedInput(props: InputProps & Pick<FieldProps, 'style'>): React
       {...frame}
       {...input}
       style={style}
+      error={frame.error && hint ? `${frame.error}. ${hint}` : frame.error}
       hint={[frame.hint, hint].filter(Boolean).join(' ')}
       value={typed && typed.value === value ? typed.text : written}
       onChangeText={type}
