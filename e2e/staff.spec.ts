@@ -91,8 +91,7 @@ Vantor Tights;women;Black;S;45,00;6;tights.png`;
   await button(page, 'Export the catalogue').click();
   expect(await readFile(await (await download).path(), 'utf8')).toContain('Vantor Jacket');
 
-  await page.goto('/staff/list/collections');
-  await page.getByTestId('staff-button-add').click();
+  await page.goto('/staff/edit/collections');
   await fill(page, { title: 'Vantor season', startsAt: '2099-03-01 10:00', endsAt: '2099-06-30' });
   await input(page, 'productIds').click();
   await page.getByRole('dialog').getByTestId('staff-field-search').fill('vantor');
@@ -153,12 +152,27 @@ test('a changed form asks before it is left, and never overwrites a newer change
   await expect(button(page, /^Aa Theirs/)).toHaveCount(0);
 });
 
+/** What is typed and what is chosen to add one. */
+const ADDED = {
+  rewards: [{ title: 'A day at the track', costPoints: '90000' }, { kind: 'Experience' }],
+  colours: [{ name: 'Dusk' }, { family: 'Purple' }],
+  stories: [{ title: 'Hill repeats', body: 'Go **up**.' }, { kind: 'Coaching' }],
+  events: [{ title: 'Track night', startsAt: '2020-05-01 18:00', endsAt: '2020-05-01 20:00', capacity: '20', city: 'London', venue: 'The track', lat: '51.5', lng: '-0.12' }, { kind: 'Workout' }],
+  interests: [{ name: 'Padel', sportTag: 'Padel' }],
+};
+
 test('a record of every kind opens and saves as it is', async ({ page }) => {
   test.slow();
-  const { api } = await enterAs(page, await demoStaff('admin'), '/staff');
-  await api('POST /staff/colours', { name: 'Dusk', family: 'purple' });
+  await enterAs(page, await demoStaff('admin'), '/staff');
   for (const kind of RECORD_KINDS) {
     await page.getByTestId(`staff-menu-${kind}`).click();
+    if (kind in ADDED) {
+      const [typed, chosen = {}] = ADDED[kind];
+      await page.getByTestId('staff-button-add').click();
+      await fill(page, typed);
+      for (const [path, name] of Object.entries(chosen)) await select(page, path, name);
+      await save(page);
+    }
     await page.getByTestId('staff-row-open').first().click();
     await expect(page.getByTestId('staff-button-save')).toBeVisible();
     await expectAccessible(page);

@@ -53,6 +53,8 @@ export const catalogueMigration = sqlMigration(`
     unique (region, handle)
   );
 
+  create index on products (region, "createdAt" desc, id);
+
   create table colourways (
     id id primary key,
     "productId" id not null references products on delete cascade,

@@ -40,9 +40,9 @@ function missing(): never {
 }
 
 async function readRow(editable: Editable, desk: Desk, id: string, locking = sql``): Promise<SavedRecord> {
-  const { rows } = await sql<{ row: SavedRecord }>`
-    select to_json(r) as row ${visibleRows(editable, desk)} and ${keyOf(editable)} = ${id} ${locking}`.execute(desk.db);
-  return rows[0] ? { ...rows[0].row, id } : missing();
+  const { rows } = await sql<SavedRecord>`
+    select r.* ${visibleRows(editable, desk)} and ${keyOf(editable)} = ${id} ${locking}`.execute(desk.db);
+  return rows[0] ? { ...rows[0], id } : missing();
 }
 
 export async function readRecord(editable: Editable, desk: Desk, id: string): Promise<SavedRecord> {

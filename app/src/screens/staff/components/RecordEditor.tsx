@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Banner, Button, ConfirmDialog, OfflineBanner, showProblem, showSnackbar } from '../../../components/design-system';
 import { Screen } from '../../../components/layout';
 import { describeProblem } from '../../../i18n/describe-problem';
-import { goBack } from '../../../navigation/go';
+import { goBack, goInstead, stackRoutes } from '../../../navigation/go';
 import { hasProblem } from '../../../services/api-failure';
 import { removeRecord, UPLOADS } from '../../../services/staff';
 import { useCommonText } from '../../../translations/common';
@@ -55,8 +55,10 @@ export function RecordEditor({ kind, title, record, reload }: RecordEditorProps)
   useEffect(() => {
     if (!outcome) return;
     showSnackbar(outcome);
-    goBack();
-  }, [outcome]);
+    // A form opened by its link has no list beneath it.
+    if (stackRoutes().at(-2)?.name === 'StaffList') goBack();
+    else goInstead('StaffList', { kind });
+  }, [outcome, kind]);
 
   const faulty = fields.filter(({ name, path = name }) => faultWithin(draft.faults, path)).map(({ name }) => t(`fields.${name}`));
   const failure = saving.error && !(hasProblem(saving.error, 'invalid_request') && saving.error.fields.length > 0) && describeProblem(saving.error);
