@@ -1,12 +1,13 @@
 import type { Order } from '@shop/contract';
 import { api } from './api';
+import { newIdempotencyKey } from './idempotency-key';
 import { accountStorage } from './storage';
 
 const STORAGE_KEY = 'order-key:1';
 
 /** Idempotency keys belong to one shopper, so they need not be unguessable. */
 export function newAttemptKey(): string {
-  return `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
+  return newIdempotencyKey();
 }
 
 /**

@@ -1,11 +1,9 @@
 import type { ScreenTable } from '../../navigation/screen-entry';
 
-const unbuilt = () => import('../../navigation/UnbuiltScreen').then(m => m.UnbuiltScreen);
-
 export type DropsParams = {
   Drops: undefined;
 };
 
 export const dropsScreens: ScreenTable<DropsParams> = {
-  Drops: { link: 'drops', place: 'docked', load: unbuilt },
+  Drops: { link: 'drops', place: 'docked', load: () => import('./DropsScreen').then(m => m.DropsScreen) },
 };

@@ -1,7 +1,5 @@
 import type { ScreenTable } from '../../navigation/screen-entry';
 
-const unbuilt = () => import('../../navigation/UnbuiltScreen').then(m => m.UnbuiltScreen);
-
 export type FeedParams = {
   Feed: undefined;
   Story: { storyId: string };
@@ -9,7 +7,10 @@ export type FeedParams = {
 };
 
 export const feedScreens: ScreenTable<FeedParams> = {
-  Feed: { link: '', load: unbuilt },
-  Story: { link: 'stories/:storyId', load: unbuilt },
-  Interests: { link: 'interests', load: unbuilt },
+  Feed: { link: '', load: () => import('./FeedScreen').then(m => m.FeedScreen) },
+  Story: { link: 'stories/:storyId', load: () => import('./StoryScreen').then(m => m.StoryScreen) },
+  Interests: {
+    link: 'interests',
+    load: () => import('./InterestsScreen').then(m => m.InterestsScreen),
+  },
 };
