@@ -2,6 +2,7 @@ import { MOST_INTERESTS } from '@shop/contract';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { mergeBags } from '../modules/bag/merge-bags';
+import { mergeDropAlerts } from '../modules/drops/drop-alerts';
 import { handOverOrders, lockPendingOrders } from '../modules/orders/ownership';
 import { mergePeople } from '../modules/sizes/people';
 import { mergeHearts } from '../modules/wishlist/wishlist';
@@ -31,7 +32,7 @@ async function mergeShopping(trx: Db, merge: GuestMerge, shop: Shop): Promise<vo
   await handOverOrders(trx, merge.guestId, merge.memberId);
 }
 
-const steps: MergeStep[] = [mergeFollows, mergeHearts, mergePeople, mergeShopping];
+const steps: MergeStep[] = [mergeFollows, mergeHearts, mergePeople, mergeDropAlerts, mergeShopping];
 
 /** Hands a guest's things to a member. What no step takes goes with the guest, as does their token. */
 export async function mergeGuest(trx: Db, merge: GuestMerge, shop: Shop): Promise<void> {

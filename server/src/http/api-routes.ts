@@ -6,6 +6,8 @@ import { signInRoutes } from '../modules/accounts/sign-in-routes';
 import { addressRoutes } from '../modules/addresses/routes';
 import { bagRoutes } from '../modules/bag/routes';
 import { orderRoutes } from '../modules/orders/routes';
+import { dropRoutes } from '../modules/drops/routes';
+import { feedRoutes } from '../modules/feed/routes';
 import { eventRoutes } from '../modules/events/routes';
 import { importRoutes } from '../modules/import/routes';
 import { interestRoutes } from '../modules/interests/routes';
@@ -39,6 +41,8 @@ export const apiRoutes: ((route: Route, shop: Shop) => void)[] = [
   queueRoutes,
   // Membership
   interestRoutes,
+  feedRoutes,
+  dropRoutes,
   eventRoutes,
   rewardRoutes,
   // Staff
