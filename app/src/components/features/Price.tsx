@@ -33,7 +33,6 @@ export function Price({ large, testID, ...price }: PriceProps): ReactElement {
       variant={large ? 'h3' : 'small'}
       weight="semibold"
       colour={priorPriceMinor ? 'danger' : 'ink'}
-      numberOfLines={large ? undefined : 1}
       accessibilityLabel={Platform.OS === 'web' ? undefined : spokenPrice(price, money)}
       testID={testID}
     >
