@@ -1,4 +1,4 @@
-import { Argument, Command, InvalidArgumentError, Option } from 'commander';
+import { Argument, Command, Option } from 'commander';
 import { backup } from './backup';
 import { diskFull } from './disk-full';
 import { gatewayHang } from './gateway-hang';
@@ -10,6 +10,7 @@ import { secondProcess } from './second-process';
 import { smtpDown } from './smtp-down';
 import { soak } from './soak';
 import { runDrill, type Drill, type Engine } from './support/drill';
+import { positive } from './support/options';
 
 const drills: Record<string, Drill> = {
   kill,
@@ -28,11 +29,6 @@ interface Options {
   engine?: Engine;
   size?: number;
   seed: number;
-}
-
-function positive(text: string): number {
-  if (/^[1-9]\d*$/.test(text)) return Number(text);
-  throw new InvalidArgumentError('It must be a whole number above 0.');
 }
 
 async function runNamed(name: string, options: Options): Promise<void> {

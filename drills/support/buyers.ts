@@ -7,7 +7,7 @@ import { Dice } from './dice';
 import { until } from './drill';
 import type { Call, Site } from './site';
 
-const ADDRESS = {
+export const ADDRESS = {
   name: 'Sam Lee',
   line1: '1 High St',
   city: 'London',

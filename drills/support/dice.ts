@@ -18,4 +18,10 @@ export class Dice {
   pick<T>(choices: readonly T[]): T {
     return choices[this.below(choices.length)] as T;
   }
+
+  some<T>(choices: readonly T[], count: number): T[] {
+    const picked = new Set<T>();
+    while (picked.size < count) picked.add(this.pick(choices));
+    return [...picked];
+  }
 }

@@ -24,7 +24,10 @@ export interface Drill {
   run(trial: Trial): Promise<void>;
 }
 
-export async function runDrill(drill: Drill, options: Omit<Trial, 'defer'>): Promise<void> {
+export async function runDrill(
+  drill: Pick<Drill, 'run'>,
+  options: Omit<Trial, 'defer'>,
+): Promise<void> {
   const cleanUps: (() => unknown)[] = [];
   try {
     await drill.run({ ...options, defer: cleanUp => cleanUps.unshift(cleanUp) });

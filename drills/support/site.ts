@@ -87,8 +87,8 @@ export class Site {
     return twin;
   }
 
-  async start(args = ['serve']): Promise<void> {
-    this.server = new ShopProcess(args, this.env);
+  async start(args = ['serve'], program?: string[]): Promise<void> {
+    this.server = new ShopProcess(args, this.env, program);
     this.address = await this.server.address();
   }
 

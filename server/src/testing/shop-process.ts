@@ -15,16 +15,18 @@ export interface Ended {
 }
 
 const MAIN = fileURLToPath(new URL('../cli/main.ts', import.meta.url));
+const FROM_SOURCE = ['--import', 'tsx', MAIN];
 const MOST_OUTPUT_KEPT = 4_000_000;
 
-/** The real command, from source, in a process of its own that sees only the settings given. */
+/** The real command in a process of its own that sees only the settings given. */
 export class ShopProcess {
   readonly child: ChildProcess;
   readonly ended: Promise<Ended>;
   readonly output = { stdout: '', stderr: '' };
 
-  constructor(args: string[], env: Environment) {
-    this.child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+  /** `program` is what Node is given ahead of the command's own arguments. */
+  constructor(args: string[], env: Environment, program = FROM_SOURCE) {
+    this.child = spawn(process.execPath, [...program, ...args], {
       cwd: join(MAIN, '..'),
       env: { PATH: process.env.PATH, PORT: '0', ...env },
     });
