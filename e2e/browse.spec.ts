@@ -54,6 +54,7 @@ test("a parent finds trainers in a child's size", async ({ page }) => {
   const open = hers.items.findIndex(({ memberExclusive, drop }) => !memberExclusive && !drop);
   await shown(page, 'card-link-product').nth(open).click();
   await expect(page.getByTestId('product-title')).toHaveText(hers.items[open].title);
+  await expect(page.getByRole('radio', { name: size.label, checked: true })).toBeVisible();
   await page.getByTestId('product-button-add').click();
   await page.getByTestId('product-button-view-bag').click();
   await expect(page.getByTestId('bag-line-size')).toContainText(size.label);
@@ -110,7 +111,7 @@ test('an empty list says which filter to drop, and how many that gives', async (
 });
 
 test('misspelt search', async ({ page }) => {
-  const found = await list('q=runing shrots');
+  const found = await list('q=runing+shrots');
   await enterAsGuest(page, '/shop');
   await page.getByTestId('shop-button-search').click();
   const field = page.getByRole('searchbox');
@@ -181,17 +182,13 @@ test('the grid pages to the end with few rows mounted, in reading order', async 
   const { total } = await list('');
   await enterAsGuest(page, '/products');
   await expect(page.getByTestId('list-total')).toHaveText(`${total} products`);
+  // Read in one step, since rows are recycled between two.
   const rowTops = () =>
-    page
-      .getByTestId('list-row')
-      .evaluateAll(rows =>
-        rows.map(row =>
-          Math.round(
-            row.getBoundingClientRect().top -
-              row.closest('[data-testid=list-grid] > * > *').getBoundingClientRect().top,
-          ),
-        ),
-      );
+    page.evaluate(() =>
+      [...document.querySelectorAll('[data-testid=list-row]')].map(
+        row => row.parentElement.offsetTop,
+      ),
+    );
   const seen = new Set();
   await expect
     .poll(
@@ -205,7 +202,7 @@ test('the grid pages to the end with few rows mounted, in reading order', async 
       },
       { intervals: [50], timeout: 60_000 },
     )
-    .toBeGreaterThanOrEqual(Math.ceil(total / 2));
+    .toBe(Math.ceil(total / 2));
 });
 
 test('offline, a list that was browsed stays readable and says how old it is', async ({

@@ -11,11 +11,14 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useRegion } from '../context/region';
 import { api } from './api';
+import { queryCache } from './query-cache';
 
 export type ListRequest = Omit<RouteInput<'GET /products'>['query'], 'region' | 'cursor'>;
 export type PagedProducts = UseInfiniteQueryResult<InfiniteData<ProductList>>;
@@ -33,18 +36,35 @@ export function rememberedCard(id: string): ProductCard | undefined {
   return opened.get(id);
 }
 
-/** While a new request loads, the answer to the last one stands in. */
-export function useProductList(request: ListRequest): PagedProducts {
-  const query = { ...request, region: useRegion().code };
-  return useInfiniteQuery({
+type ListOptions = UseInfiniteQueryOptions<
+  ProductList,
+  Error,
+  InfiniteData<ProductList>,
+  QueryKey,
+  string | undefined
+>;
+
+function listOptions(request: ListRequest, region: string): ListOptions {
+  const query = { ...request, region };
+  return {
     queryKey: ['products', query],
     queryFn: ({ pageParam: cursor, signal }) =>
       api('GET /products', { query: { ...query, cursor }, signal }),
-    initialPageParam: undefined as string | undefined,
+    initialPageParam: undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    placeholderData: keepPreviousData,
     meta: { persist: 'GET /products' },
-  });
+  };
+}
+
+/** While a new request loads, the answer to the last one stands in. */
+export function useProductList(request: ListRequest): PagedProducts {
+  const options = listOptions(request, useRegion().code);
+  return useInfiniteQuery({ ...options, placeholderData: keepPreviousData });
+}
+
+/** Sends a list's request now, so that it travels while the screen redraws. */
+export function askAhead(request: ListRequest, region: string): void {
+  void queryCache.prefetchInfiniteQuery(listOptions(request, region));
 }
 
 export function useRangePage(gender: Range): UseQueryResult<RangePage> {

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colours, sizes, type Colour } from '../../theme';
 
@@ -13,7 +13,7 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Drawing,
   size = 24,
   colour = 'ink',
@@ -30,4 +30,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -14,7 +14,7 @@ interface ProductRailProps {
 
 /** A row that scrolls sideways and reaches past the page's margins. Part of a card shows that it does. */
 export function ProductRail({ title, cards, action }: ProductRailProps): ReactElement | null {
-  const { contentWidth, columns } = useLayout();
+  const { contentWidth, columns, isPhone } = useLayout();
   if (cards.length === 0) return null;
   const width = Math.round((contentWidth - gutter.grid) / (columns + (columns > 2 ? 1.4 : 0.4)));
   return (
@@ -27,7 +27,7 @@ export function ProductRail({ title, cards, action }: ProductRailProps): ReactEl
       </Row>
       <ScrollView
         horizontal
-        showsHorizontalScrollIndicator={false}
+        showsHorizontalScrollIndicator={!isPhone}
         style={styles.rail}
         contentContainerStyle={styles.cards}
       >

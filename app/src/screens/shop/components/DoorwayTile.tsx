@@ -15,6 +15,8 @@ interface DoorwayTileProps {
   round?: boolean;
 }
 
+const ROOM_FOR_LONG_WORDS = 130;
+
 /** A picture that leads to one category, sport or age. */
 export function DoorwayTile({
   doorway: { value, label, count, imagePath },
@@ -39,7 +41,12 @@ export function DoorwayTile({
         aspectRatio={1}
         style={round && styles.round}
       />
-      <Text variant="small" weight="medium" align="center" numberOfLines={2}>
+      <Text
+        variant={width < ROOM_FOR_LONG_WORDS ? 'caption' : 'small'}
+        weight="medium"
+        align="center"
+        numberOfLines={2}
+      >
         {label}
       </Text>
     </Tappable>

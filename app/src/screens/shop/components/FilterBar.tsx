@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ruler from 'lucide-react-native/icons/ruler';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import User from 'lucide-react-native/icons/user';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../../components/design-system';
 import { go } from '../../../navigation/go';
@@ -17,15 +17,18 @@ import { Strip } from './Strip';
 
 const QUICK = ['size', 'colour', 'sport', 'category'] as const;
 
-interface FilterBarProps {
-  browsing: Browsing;
+interface FilterBarProps extends Pick<Browsing, 'filters' | 'change' | 'wearers'> {
   onOpen: (topic: SheetTopic) => void;
 }
 
-export function FilterBar({ browsing, onOpen }: FilterBarProps): ReactElement {
+export const FilterBar = memo(function FilterBar({
+  filters,
+  change,
+  wearers,
+  onOpen,
+}: FilterBarProps): ReactElement {
   const t = useShopText();
   const people = usePeople();
-  const { filters, change, wearers } = browsing;
   const choose = (person: Person): void => {
     const chosen = !wearers.includes(person);
     shoppingFor.set(chosen ? person.id : null);
@@ -41,13 +44,13 @@ export function FilterBar({ browsing, onOpen }: FilterBarProps): ReactElement {
         testID="list-chip-filters"
       />
       {people.length === 0 && (
-      <Chip
-        icon={Ruler}
-        label={t('filter.ourSizes')}
-        onPress={() => go('OurSizes')}
-        testID="list-chip-our-sizes"
-      />
-)}
+        <Chip
+          icon={Ruler}
+          label={t('filter.ourSizes')}
+          onPress={() => go('OurSizes')}
+          testID="list-chip-our-sizes"
+        />
+      )}
       {people.map(person => (
         <Chip
           key={person.id}
@@ -69,7 +72,7 @@ export function FilterBar({ browsing, onOpen }: FilterBarProps): ReactElement {
       ))}
     </Strip>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { paddingVertical: space[4], backgroundColor: colours.page },

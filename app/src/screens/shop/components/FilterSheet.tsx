@@ -1,5 +1,5 @@
 import Ruler from 'lucide-react-native/icons/ruler';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Button,
   Chip,
@@ -125,6 +125,8 @@ export function FilterSheet({ browsing, topic, visible, onClose }: FilterSheetPr
   const counted = useCountText();
   const [clearings, setClearings] = useState(0);
   const { query, summary, change } = browsing;
+  // Redrawing every count can wait until the new results are on show.
+  const counts = useDeferredValue(summary);
   const clear = (): void => {
     change(topic === 'all' ? UNFILTERED : without([topic]));
     setClearings(clearings + 1);
@@ -152,7 +154,7 @@ export function FilterSheet({ browsing, topic, visible, onClose }: FilterSheetPr
         />
       }
     >
-      <QueryView query={{ ...query, data: summary }}>
+      <QueryView query={{ ...query, data: counts }}>
         {shown =>
           topic === 'all' ? (
             // Clearing also empties what was typed into the price fields.

@@ -4,8 +4,10 @@ import chunk from 'lodash/chunk';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { readOn } from '../../../components/features/PageEnd';
 import { ProductCard } from '../../../components/features/ProductCard';
 import { useLayout } from '../../../hooks/use-layout';
+import { usePullToRefresh } from '../../../hooks/use-pull-to-refresh';
 import { gutter, space } from '../../../theme';
 import type { Browsing } from '../hooks/use-browsing';
 import { FilterBar } from './FilterBar';
@@ -25,17 +27,19 @@ interface ProductGridProps {
 
 /** The one list behind a category, a search and a collection. */
 export function ProductGrid({ browsing, lead }: ProductGridProps): ReactElement {
-  const { cards, summary, query, filters, scope } = browsing;
+  const { cards, summary, query, filters, scope, change, wearers } = browsing;
   const { contentWidth, columns } = useLayout();
   const list = useRef<FlashListRef<Card[]>>(null);
   const [sheet, setSheet] = useState({ topic: 'all' as SheetTopic, visible: false });
   const [leadHeight, setLeadHeight] = useState(0);
   const [barHeight, setBarHeight] = useState(0);
   const [pastLead, setPastLead] = useState(false);
-  const [refreshing, setRefreshing] = useState(false);
+  const pull = usePullToRefresh(query.refetch);
+  const [drawn, setDrawn] = useState(false);
   const rows = useMemo(() => chunk(cards, columns), [cards, columns]);
   const width = (contentWidth - 2 * gutter.grid - GAP * (columns - 1)) / columns;
 
+  const openSheet = useCallback((topic: SheetTopic) => setSheet({ topic, visible: true }), []);
   const renderRow = useCallback(
     ({ item }: { item: Card[] }) => (
       <View style={styles.row} testID="list-row">
@@ -55,17 +59,15 @@ export function ProductGrid({ browsing, lead }: ProductGridProps): ReactElement 
     if (pastLead) list.current?.scrollToOffset({ offset: leadHeight, animated: false });
   }, [asked, query.isPlaceholderData, pastLead, leadHeight]);
 
-  const loadMore = (): void => {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  };
-  const refresh = (): void => {
-    setRefreshing(true);
-    void query.refetch().finally(() => setRefreshing(false));
-  };
+  // The end can be reached while the list is being refreshed, and is not reported twice.
+  const [wantedRows, setWantedRows] = useState(0);
+  useEffect(() => {
+    if (rows.length > 0 && wantedRows === rows.length && !query.isError) readOn(query);
+  }, [wantedRows, rows.length, query]);
 
   const bar = (
     <View onLayout={({ nativeEvent: { layout } }) => setBarHeight(layout.height)}>
-      <FilterBar browsing={browsing} onOpen={topic => setSheet({ topic, visible: true })} />
+      <FilterBar filters={filters} change={change} wearers={wearers} onOpen={openSheet} />
     </View>
   );
   const header = (
@@ -81,6 +83,9 @@ export function ProductGrid({ browsing, lead }: ProductGridProps): ReactElement 
       {summary && <ListSummary browsing={browsing} summary={summary} />}
     </>
   );
+  // Until the rows are measured, a footer would stand in their place and then jump.
+  const footer =
+    rows.length === 0 || drawn ? <ListEnd key={rows.length} browsing={browsing} /> : null;
   return (
     <View style={styles.fill}>
       {(!lead || pastLead) && <View style={!!lead && styles.pinned}>{bar}</View>}
@@ -90,14 +95,14 @@ export function ProductGrid({ browsing, lead }: ProductGridProps): ReactElement 
         renderItem={renderRow}
         keyExtractor={rowKey}
         ListHeaderComponent={header}
-        ListFooterComponent={<ListEnd key={String(!summary)} browsing={browsing} />}
-        onEndReached={loadMore}
+        ListFooterComponent={footer}
+        onEndReached={() => setWantedRows(rows.length)}
+        onLoad={() => setDrawn(true)}
         onEndReachedThreshold={2}
         onScroll={({ nativeEvent }) => setPastLead(nativeEvent.contentOffset.y >= leadHeight)}
         maintainVisibleContentPosition={KEEP_NO_POSITION}
         keyboardDismissMode="on-drag"
-        refreshing={refreshing}
-        onRefresh={refresh}
+        {...pull}
         testID="list-grid"
       />
       <FilterSheet

@@ -36,6 +36,7 @@ interface PageProps {
 }
 
 const MOST_CATEGORIES = 12;
+const NARROWEST_TILE = 120;
 
 /** The fullest categories that have none beneath them, in the tree's order. */
 function leafCategories({ categories }: RangePage): Doorway[] {
@@ -70,10 +71,11 @@ function Sections({ range, page }: PageProps): ReactElement {
   const t = useShopText();
   const { isPhone, isWide, contentWidth } = useLayout();
   const [featured, ...others] = page.collections;
+  const columns = Math.min(isWide ? 6 : 4, Math.floor(contentWidth / NARROWEST_TILE));
   const tiles = (title: string, facet: FacetName, items: Doorway[]): ReactNode =>
     items.length > 0 && (
       <Section title={title}>
-        <Tiles items={items} columns={isWide ? 6 : isPhone ? 3 : 4} rowGap={16}>
+        <Tiles items={items} columns={columns} rowGap={16}>
           {(doorway, width) => <DoorwayTile {...{ doorway, facet, width }} gender={range} />}
         </Tiles>
       </Section>
@@ -116,7 +118,10 @@ function Sections({ range, page }: PageProps): ReactElement {
                 key={collection.id}
                 collection={collection}
                 range={range}
-                width={Math.min(412, contentWidth - (others.length > 1 ? space[48] : 2 * gutter.grid))}
+                width={Math.min(
+                  412,
+                  contentWidth - (others.length > 1 ? space[48] : 2 * gutter.grid),
+                )}
               />
             ))}
           </Strip>

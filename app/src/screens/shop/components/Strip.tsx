@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayout } from '../../../hooks/use-layout';
 import { gutter, type Space } from '../../../theme';
 
 interface StripProps {
@@ -12,10 +13,12 @@ interface StripProps {
 
 /** A row that scrolls sideways. */
 export function Strip({ gap = 8, bleed, style, children }: StripProps): ReactElement {
+  const { isPhone } = useLayout();
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A mouse has no other way to scroll sideways.
+      showsHorizontalScrollIndicator={!isPhone}
       keyboardShouldPersistTaps="handled"
       style={[styles.strip, bleed && styles.bleed, style]}
       contentContainerStyle={[styles.content, { gap }]}

@@ -1,8 +1,9 @@
 import type { Person, ProductCard, ProductList } from '@shop/contract';
 import uniqBy from 'lodash/uniqBy';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useRegion } from '../../../context/region';
 import { useParams, useSetParams } from '../../../navigation/go';
-import { useProductList, type PagedProducts } from '../../../services/products';
+import { askAhead, useProductList, type PagedProducts } from '../../../services/products';
 import { usePeople } from '../../../services/sizes';
 import { paramsFor, readFilters, requestFor, type Filters } from '../list-filters';
 
@@ -31,7 +32,18 @@ export function useBrowsing(scope: ListScope): Browsing {
   const params = useParams<'Listing'>();
   const setParams = useSetParams<'Listing'>();
   const filters = useMemo(() => readFilters(params), [params]);
-  const change = useCallback<Browsing['change']>(to => setParams(paramsFor(to)), [setParams]);
+  const { code: region } = useRegion();
+  const latest = useRef({ params, scope });
+  useLayoutEffect(() => void (latest.current = { params, scope }));
+  const change = useCallback<Browsing['change']>(
+    to => {
+      const { params: now, scope: within } = latest.current;
+      const changed = paramsFor(to);
+      askAhead({ ...requestFor(readFilters({ ...now, ...changed })), ...within }, region);
+      setParams(changed);
+    },
+    [setParams, region],
+  );
   const query = useProductList({ ...requestFor(filters), ...scope });
   // Offline, the last list must not pass for the answer to other filters.
   const pages = query.isPlaceholderData && query.isPaused ? undefined : query.data?.pages;
@@ -44,6 +56,10 @@ export function useBrowsing(scope: ListScope): Browsing {
       ),
     [pages],
   );
-  const wearers = usePeople().filter(({ sizes }) => sameSizes(sizes, filters.size));
+  const people = usePeople();
+  const wearers = useMemo(
+    () => people.filter(({ sizes }) => sameSizes(sizes, filters.size)),
+    [people, filters],
+  );
   return { scope, filters, change, query, summary: pages?.[0], cards, wearers };
 }
