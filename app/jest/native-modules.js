@@ -39,3 +39,9 @@ jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(async () => ({ didCancel: true })),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+
+// The preset's Linking keeps no listeners.
+const { DeviceEventEmitter, Linking } = require('react-native');
+Linking.addEventListener.mockImplementation((type, listener) =>
+  DeviceEventEmitter.addListener(type, listener),
+);

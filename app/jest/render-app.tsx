@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { act, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { DeviceEventEmitter, Linking } from 'react-native';
 import { newGuest } from '../../e2e/support/shop-api';
 import { App } from '../src/App';
 import { linkScheme } from '../src/config';
@@ -47,4 +47,9 @@ export async function restartApp(link = '/') {
 export async function setConnected(isConnected: boolean) {
   const [listener] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
   await act(async () => listener({ isConnected, isInternetReachable: isConnected }));
+}
+
+/** Hands the running app a link, as the system does. */
+export async function receiveLink(url: string) {
+  await act(async () => DeviceEventEmitter.emit('url', { url }));
 }

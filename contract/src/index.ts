@@ -21,6 +21,7 @@ export * from './schemas/reward';
 export * from './schemas/shop';
 export * from './schemas/story';
 
+export * from './rules/catalogue-terms';
 export * from './rules/colours';
 export * from './rules/drops';
 export * from './rules/prices';

@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { showSnackbar } from '../components/design-system';
 import { prefetchWhenIdle } from '../services/device/page';
 import { onAccountChange } from '../services/session-state';
@@ -88,7 +88,8 @@ interface RootNavigatorProps {
 export function RootNavigator({ startWithJoin, waitingLink }: RootNavigatorProps): ReactElement {
   const [ready, setReady] = useState(false);
   const linking = useMemo(
-    () => ({ ...linkingOptions(), ...(waitingLink && { getInitialURL: () => waitingLink }) }),
+    // The navigator's own reader gives up after 150 ms, which loses the link on a slow start.
+    () => ({ ...linkingOptions(), getInitialURL: () => waitingLink ?? Linking.getInitialURL() }),
     [waitingLink],
   );
   return (
@@ -107,7 +108,8 @@ export function RootNavigator({ startWithJoin, waitingLink }: RootNavigatorProps
             key={name}
             name={name}
             component={ScreenHost}
-            options={{ presentation: screens[name].place === 'modal' ? 'fullScreenModal' : 'card' }}
+            // Named a card, a screen opened from a modal would lie behind it on iOS.
+            options={screens[name].place === 'modal' ? { presentation: 'fullScreenModal' } : {}}
           />
         ))}
       </Pages.Navigator>

@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { useIsFocused, useRoute } from '@react-navigation/native';
 import {
   createElement,
   useEffect,
@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BusyDots, ErrorNotice } from '../components/design-system';
+import { BusyDots, ErrorNotice, SnackbarHost } from '../components/design-system';
 import { Screen } from '../components/layout';
 import { CrashGuard } from '../components/layout/CrashGuard';
 import { useDockHeight } from '../components/layout/Dock';
@@ -52,6 +52,10 @@ function LoadedScreen({ name }: { name: ScreenName }): ReactElement {
   );
 }
 
+function ModalSnackbar(): ReactElement | null {
+  return useIsFocused() ? <SnackbarHost /> : null;
+}
+
 /** Loads the route's screen, guards it, and keeps it clear of the dock. */
 export function ScreenHost(): ReactElement {
   const name = useRoute().name as ScreenName;
@@ -66,6 +70,7 @@ export function ScreenHost(): ReactElement {
           <LoadedScreen name={name} />
         </CrashGuard>
       </SafeAreaInsetsContext>
+      {screens[name].place === 'modal' && <ModalSnackbar />}
     </View>
   );
 }

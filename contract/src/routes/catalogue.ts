@@ -11,7 +11,8 @@ import {
   suggestionQuerySchema,
   suggestionsSchema,
 } from '../schemas/listing';
-import { productSchema, RANGES } from '../schemas/product';
+import { RANGES } from '../rules/catalogue-terms';
+import { productSchema } from '../schemas/product';
 import { personFieldsSchema, personSchema, sizeChoicesSchema } from '../schemas/saved-sizes';
 import { heartSchema, wishlistItemSchema } from '../schemas/wishlist';
 import type { RouteTable } from './route-spec';

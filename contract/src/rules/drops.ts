@@ -1,4 +1,5 @@
-import type { Drop, DropState } from '../schemas/product';
+import type { DropState } from './catalogue-terms';
+import type { Drop } from '../schemas/product';
 
 export type DropTerms = Omit<Drop, 'state'>;
 

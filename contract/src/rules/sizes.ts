@@ -1,4 +1,4 @@
-import type { AgeBand, Gender } from '../schemas/product';
+import type { AgeBand, Gender } from './catalogue-terms';
 import type { Language, SizeSystem } from './locale';
 import { SIZE_SCALE_IDS, SIZE_SCALES, type SizeRow, type SizeScaleId } from './size-scales';
 

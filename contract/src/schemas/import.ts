@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { GENDERS } from './product';
+import { GENDERS } from '../rules/catalogue-terms';
 
 const flag = z.stringbool().default(false);
 

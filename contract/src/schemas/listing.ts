@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { SIZE_SCALE_IDS } from '../rules/size-scales';
 import { cursorSchema, instantSchema, regionCodeSchema, repeated } from './common';
-import { AGE_BANDS, GENDERS, productCardSchema } from './product';
+import { AGE_BANDS, GENDERS } from '../rules/catalogue-terms';
+import { productCardSchema } from './product';
 
 export const PAGE_SIZE = 24;
 export const LONGEST_SEARCH = 200;

@@ -3,7 +3,7 @@ import { COLOUR_FAMILY_IDS } from '../rules/colours';
 import { FIELD_FAULTS } from '../rules/field-faults';
 import { SIZE_SCALE_IDS } from '../rules/size-scales';
 import { idSchema, instantSchema, lineOfText, minorSchema, optionalLine } from './common';
-import { AGE_BANDS, DROP_ACCESS, GENDERS, PRODUCT_STATUSES } from './product';
+import { AGE_BANDS, DROP_ACCESS, GENDERS, PRODUCT_STATUSES } from '../rules/catalogue-terms';
 
 export const DEFAULT_MAX_PER_ORDER = 10;
 

@@ -3,8 +3,6 @@ import { parseSizeValue } from '../rules/sizes';
 import { SIZE_SCALE_IDS } from '../rules/size-scales';
 import { lineOfText } from './common';
 
-export const MOST_PEOPLE = 12;
-
 export const personFieldsSchema = z.object({
   nickname: lineOfText(30),
   /** Size facet values, such as `kidsShoes:2`. Send them as `size` to narrow a list. */

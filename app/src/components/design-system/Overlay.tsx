@@ -1,21 +1,44 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useLayout } from '../../hooks/use-layout';
 import { Backdrop } from '../../services/device/Backdrop';
 import { useBrowserBack } from '../../services/device/page';
 import { motion } from '../../theme';
 import { useCalmMotion } from './animation';
+import { SnackbarHost } from './Snackbar';
 
 export interface OverlayProps {
   visible: boolean;
   title: string;
   onClose: () => void;
-  /** Runs once it has left the screen. iOS opens no other modal before then. */
+  /** Runs once it has left the screen. */
   onClosed?: () => void;
   children?: ReactNode;
   testID?: string;
+}
+
+const DISMISSAL_MS = motion.standard + 150;
+let lastClosedAt = 0;
+
+/** iOS drops a modal that opens while another is still leaving, so there it waits its turn. */
+function useTurn(visible: boolean): boolean {
+  const [hasTurn, setHasTurn] = useState(false);
+  const waits = visible && Platform.OS === 'ios';
+  useEffect(() => {
+    if (!waits) return;
+    const timer = setTimeout(
+      () => setHasTurn(true),
+      Math.max(0, lastClosedAt + DISMISSAL_MS - Date.now()),
+    );
+    return () => {
+      clearTimeout(timer);
+      setHasTurn(false);
+      lastClosedAt = Date.now();
+    };
+  }, [waits]);
+  return waits ? hasTurn : visible;
 }
 
 function OpenedOverlay({
@@ -27,6 +50,7 @@ function OpenedOverlay({
   children,
 }: OverlayProps & { centred: boolean }): ReactElement {
   const { width, height } = useLayout();
+  const shown = useTurn(visible);
   const calm = useCalmMotion();
   const navigation = use(NavigationContext);
   // A duration of 0 would be read as "use the default".
@@ -38,7 +62,7 @@ function OpenedOverlay({
   );
   return (
     <Modal
-      isVisible={visible}
+      isVisible={shown}
       aria-label={title}
       statusBarTranslucent
       deviceWidth={width}
@@ -72,6 +96,7 @@ function OpenedOverlay({
         style={[styles.fill, centred ? styles.centred : styles.low]}
       >
         {children}
+        {visible && <SnackbarHost />}
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayout } from '../../hooks/use-layout';
+import { FormScroll } from '../../services/device/FormScroll';
 import { colours, columnWidths, gutter, radius, shadows, space } from '../../theme';
 import { useCommonText } from '../../translations/common';
 import { IconButton } from './IconButton';
@@ -40,13 +41,13 @@ export function Sheet({ footer, action, children, testID, ...overlay }: SheetPro
             testID="sheet-button-close"
           />
         </Row>
-        <ScrollView
+        <FormScroll
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
         {!!footer && (
           <Stack gap={8} style={styles.footer}>
             {footer}

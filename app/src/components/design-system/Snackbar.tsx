@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/use-announcement';
@@ -20,6 +20,8 @@ const SHOWN_WITH_ACTION_MS = 8000;
 const ABOVE_DOCK_OR_FOOTER = 96;
 
 const current = createStore<Snack | null>(null);
+/** The hosts on screen. The last one is in front, and shows the message. */
+const hosts = createStore<string[]>([]);
 
 /** Replaces the message on show, if there is one. */
 export function showSnackbar(message: string, action?: Action): void {
@@ -54,8 +56,15 @@ export function showProblem(error: unknown): void {
   showSnackbar(describeProblem(error));
 }
 
+/** The app has one, and so has each modal, which would cover the app's. */
 export function SnackbarHost(): ReactElement {
-  const snack = useStore(current);
+  const id = useId();
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+    return () => hosts.set(hosts.get().filter(host => host !== id));
+  }, [id]);
+  const latest = useStore(current);
+  const snack = useStore(hosts).at(-1) === id ? latest : null;
   const { bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!snack) return;

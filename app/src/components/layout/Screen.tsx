@@ -3,15 +3,16 @@ import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react'
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShop } from '../../context/region';
 import { useLayout } from '../../hooks/use-layout';
+import { FormScroll } from '../../services/device/FormScroll';
 import { setPageTitle } from '../../services/device/page';
 import { colours, gutter, space } from '../../theme';
 import { Column, type ColumnWidth } from './Column';
@@ -60,7 +61,13 @@ export function Screen({
     ),
   );
   return (
-    <KeyboardAvoidingView behavior="padding" testID={testID} style={styles.screen}>
+    // The keyboard covers the home bar, so the room kept for that is taken back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      testID={testID}
+      style={styles.screen}
+    >
       <View
         style={[
           styles.fill,
@@ -69,7 +76,7 @@ export function Screen({
       >
         {header === undefined ? <TopBar {...bar} /> : header}
         {scroll ? (
-          <ScrollView
+          <FormScroll
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -79,7 +86,7 @@ export function Screen({
             <Column width={width} style={[styles.grow, styles.content, margins, contentStyle]}>
               {children}
             </Column>
-          </ScrollView>
+          </FormScroll>
         ) : (
           <Column width={width} style={[styles.fill, contentStyle]}>
             {children}
