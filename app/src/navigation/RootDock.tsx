@@ -16,7 +16,7 @@ import { useSession } from '../context/session';
 import { useCommonText } from '../translations/common';
 import { go, rootNavigation, stackRoutes, TAB_NAMES, TABS, type TabName } from './go';
 import { showsDock } from './ScreenHost';
-import { screens } from './screens';
+import { screens, type ScreenName } from './screens';
 
 const GLYPHS = {
   Feed: House,
@@ -51,7 +51,7 @@ export function RootDock({ state }: { state: NavigationState }): ReactElement | 
   const { isStaff } = useSession();
   const top = state.routes.at(-1)?.name ?? TABS;
   if (top !== TABS && !showsDock(top)) return null;
-  const active = tabUnder(state.routes);
+  const active = screens[top as ScreenName]?.tab ?? tabUnder(state.routes);
   const items = TAB_NAMES.filter(name => name !== 'Staff' || isStaff).map(name => ({
     label: t(`dock.${name}`),
     icon: GLYPHS[name],

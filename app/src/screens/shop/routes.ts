@@ -20,21 +20,25 @@ export const shopScreens: ScreenTable<ShopParams> = {
   Listing: {
     link: 'products',
     place: 'docked',
+    tab: 'Shop',
     load: () => import('./ListingScreen').then(m => m.ListingScreen),
   },
   Search: {
     link: 'search',
     place: 'docked',
+    tab: 'Shop',
     load: () => import('./SearchScreen').then(m => m.SearchScreen),
   },
   Collections: {
     link: 'collections',
     place: 'docked',
+    tab: 'Shop',
     load: () => import('./CollectionsScreen').then(m => m.CollectionsScreen),
   },
   Collection: {
     link: 'collections/:collectionId',
     place: 'docked',
+    tab: 'Shop',
     load: () => import('./CollectionScreen').then(m => m.CollectionScreen),
   },
 };
