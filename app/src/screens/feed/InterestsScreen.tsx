@@ -40,7 +40,7 @@ function InterestGroups({ interests, chosen, onToggle }: InterestGroupsProps): R
           <Text variant="title" heading={3}>
             {t(`interests.${kind}`)}
           </Text>
-          <Row wrap style={{ rowGap: 0 }}>
+          <Row wrap>
             {interests
               .filter(interest => interest.kind === kind)
               .map(({ id, name }) => (

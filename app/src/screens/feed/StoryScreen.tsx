@@ -58,7 +58,7 @@ function StoryPage({ story }: { story: Story }): ReactElement {
               <Text variant="title" heading={2}>
                 {t('story.topics')}
               </Text>
-              <Row wrap style={styles.topics}>
+              <Row wrap>
                 {story.interests.map(interest => (
                   <FollowChip key={interest.id} interest={interest} />
                 ))}
@@ -111,5 +111,4 @@ export function StoryScreen(): ReactElement {
 const styles = StyleSheet.create({
   article: { gap: space[16] },
   words: { paddingHorizontal: space[4] },
-  topics: { rowGap: 0 },
 });

@@ -7,8 +7,8 @@ const listeners = new Set<(message: PushMessage) => void>();
 let timers: number[] = [];
 
 async function getPermission(): Promise<PushPermission> {
-  // Safari on an iPhone has no notifications outside an installed app.
-  if (!('Notification' in window)) return 'denied';
+  // Safari on an iPhone has no notifications, and Android's browsers only a service worker's.
+  if (!('Notification' in window) || navigator.userAgent.includes('Android')) return 'denied';
   return Notification.permission === 'default' ? 'unasked' : Notification.permission;
 }
 

@@ -31,6 +31,8 @@ export const membershipMigration = sqlMigration(`
 
   create index on stories (region, "publishedAt", id) where status = 'published';
 
+  create index on stories using gin ("interestIds") with (fastupdate = off);
+
   create index on stories (region, id);
 
   create table "dropAlerts" (

@@ -34,10 +34,11 @@ export interface StoryRun {
 
 export async function newestStories(db: Db, run: StoryRun, now: Date): Promise<StorySummary[]> {
   const { region, interestIds, followed, after, limit } = run;
+  const sharesInterest = sql<SqlBool>`"interestIds" && ${interestIds}`;
   const rows = await published(db, now)
     .select(SUMMARY_COLUMNS)
     .where('region', '=', region)
-    .where(sql<SqlBool>`("interestIds" && ${interestIds}) = ${followed}`)
+    .where(followed ? sharesInterest : sql<SqlBool>`not (${sharesInterest})`)
     .$if(!!after, query =>
       query.where(sql<SqlBool>`("publishedAt", id) < (${after?.publishedAt}, ${after?.id})`),
     )
