@@ -1,12 +1,34 @@
-import { apiAs, demoStaff, enterAs, enterAsGuest, enterAsMember, expect, expectAccessible, NARROW, newEmail, newMember, readSignInCode, test } from './support';
+import {
+  apiAs,
+  demoStaff,
+  enterAs,
+  enterAsGuest,
+  enterAsMember,
+  expect,
+  expectAccessible,
+  NARROW,
+  newEmail,
+  newMember,
+  readSignInCode,
+  test,
+} from './support';
 
 const inHours = hours => new Date(Date.now() + hours * 3_600_000).toISOString();
 const demoDrops = async () => (await apiAs()('GET /drops?region=GB')).items;
 
 async function planEvent(capacity) {
   return (await demoStaff('editor')).api('POST /staff/events', {
-    title: 'Track night', kind: 'workout', description: '', imagePath: null, city: 'Leeds', venue: 'The oval',
-    lat: 53.8, lng: -1.55, startsAt: inHours(48), endsAt: inHours(49), capacity,
+    title: 'Track night',
+    kind: 'workout',
+    description: '',
+    imagePath: null,
+    city: 'Leeds',
+    venue: 'The oval',
+    lat: 53.8,
+    lng: -1.55,
+    startsAt: inHours(48),
+    endsAt: inHours(49),
+    capacity,
   });
 }
 
@@ -17,7 +39,9 @@ async function join(page) {
   await page.getByTestId('join-field-code').fill(await readSignInCode(email));
 }
 
-test('acceptance 1: a fresh install skips to Home, is asked what to follow and can browse', async ({ page }) => {
+test('acceptance 1: a fresh install skips to Home, is asked what to follow and can browse', async ({
+  page,
+}) => {
   await page.goto('/');
   await page.getByRole('radio', { name: /United Kingdom/ }).click();
   await page.getByRole('button', { name: /Skip/ }).click();
@@ -30,7 +54,9 @@ test('acceptance 1: a fresh install skips to Home, is asked what to follow and c
   await expect(page.getByTestId('product-button-add')).toBeVisible();
 });
 
-test('acceptance 3: a new member who picks Running gets running stories first', async ({ page }) => {
+test('acceptance 3: a new member who picks Running gets running stories first', async ({
+  page,
+}) => {
   await enterAsGuest(page, '/join');
   await join(page);
   await page.getByTestId('interests-button-save').click();
@@ -55,25 +81,38 @@ test('Home reads on to its last story, in German on a narrow phone', async ({ pa
   await enterAsGuest(page, '/', 'DE');
   await expect(async () => {
     await page.getByTestId('feed-list').evaluate(list => list.scrollBy(0, 900));
-    await expect(page.getByText('Angezogen für die letzte Stunde Licht')).toBeAttached({ timeout: 200 });
+    await expect(page.getByText('Angezogen für die letzte Stunde Licht')).toBeAttached({
+      timeout: 200,
+    });
   }).toPass({ intervals: [50] });
 });
 
-test('acceptance 8: in early access a guest sees the countdown and a member can buy', async ({ page }) => {
-  const { product } = (await demoDrops()).find(({ drop }) => drop.state === 'upcoming' && drop.memberEarlyAt && drop.memberEarlyAt < inHours(0));
+test('acceptance 8: in early access a guest sees the countdown and a member can buy', async ({
+  page,
+}) => {
+  const { product } = (await demoDrops()).find(
+    ({ drop }) =>
+      drop.state === 'upcoming' && drop.memberEarlyAt && drop.memberEarlyAt < inHours(0),
+  );
   await enterAsGuest(page, `/products/${product.id}`);
   await expect(page.getByTestId('drop-countdown')).toBeVisible();
   const { api } = await enterAsMember(page, `/products/${product.id}`);
   await page.getByTestId('product-button-add').click();
   await expect(page.getByTestId('drop-countdown')).toBeHidden();
   const { variants } = await api(`GET /products/${product.id}`);
-  const { size } = variants.find(({ available, colourwayId }) => available && colourwayId === product.colourwayId);
+  const { size } = variants.find(
+    ({ available, colourwayId }) => available && colourwayId === product.colourwayId,
+  );
   await page.getByTestId('product-size-sheet').getByText(size, { exact: true }).click();
   await expect.poll(async () => (await api('GET /bag')).lines).toHaveLength(1);
 });
 
-test('Notify me is saved when notifications are denied, and a banner explains', async ({ page }) => {
-  await page.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'denied' }));
+test('Notify me is saved when notifications are denied, and a banner explains', async ({
+  page,
+}) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(Notification, 'permission', { value: 'denied' }),
+  );
   await enterAsGuest(page, '/drops');
   const notify = page.getByRole('switch', { name: 'Notify me' }).first();
   await notify.click();
@@ -83,7 +122,9 @@ test('Notify me is saved when notifications are denied, and a banner explains', 
   await expectAccessible(page);
 });
 
-test('acceptance 10: a guest joins and takes the only place, and the next member sees Full', async ({ page }) => {
+test('acceptance 10: a guest joins and takes the only place, and the next member sees Full', async ({
+  page,
+}) => {
   const { id } = await planEvent(1);
   await enterAsGuest(page, `/events/${id}`);
   await expect(page.getByTestId('event-status')).toHaveText('1 place left');
@@ -97,7 +138,10 @@ test('acceptance 10: a guest joins and takes the only place, and the next member
   await expectAccessible(page);
 });
 
-test("without a position events are the profile's city's, and a place can be given up", async ({ page, context }) => {
+test("without a position events are the profile's city's, and a place can be given up", async ({
+  page,
+  context,
+}) => {
   const session = await newMember();
   const member = await session.api('PATCH /me', { city: 'manchester' });
   await enterAs(page, { ...session, member }, '/events');
@@ -129,16 +173,37 @@ test('a guest who redeems is asked to join, and comes back to the rewards', asyn
   await expect(page.getByTestId('rewards-balance')).toHaveText('0');
 });
 
-test('points from an order are redeemed for a voucher, but not offline', async ({ page, context }) => {
+test('points from an order are redeemed for a voucher, but not offline', async ({
+  page,
+  context,
+}) => {
   const session = await newMember();
   const { api, member } = session;
   const { items } = await api('GET /products?region=GB&minPrice=10000');
   const card = items.find(({ drop, soldOut }) => !drop && !soldOut);
   const { variants } = await api(`GET /products/${card.id}`);
-  await api(`PUT /bag/lines/${variants.findLast(({ warehouseStock }) => warehouseStock >= 4).id}`, { quantity: 4 });
+  await api(`PUT /bag/lines/${variants.findLast(({ warehouseStock }) => warehouseStock >= 4).id}`, {
+    quantity: 4,
+  });
   const { totalMinor } = await api('POST /checkout/quote', { fulfilment: 'delivery' });
-  const address = { name: 'Wren', line1: '1 Mill Lane', city: 'Leeds', postcode: 'LS1 4AP', country: 'GB' };
-  await api('POST /orders', { fulfilment: 'delivery', email: member.email, address, expectedTotalMinor: totalMinor, payment: { method: 'card', token: 'test_ok' } }, { 'idempotency-key': `order-${member.id}` });
+  const address = {
+    name: 'Wren',
+    line1: '1 Mill Lane',
+    city: 'Leeds',
+    postcode: 'LS1 4AP',
+    country: 'GB',
+  };
+  await api(
+    'POST /orders',
+    {
+      fulfilment: 'delivery',
+      email: member.email,
+      address,
+      expectedTotalMinor: totalMinor,
+      payment: { method: 'card', token: 'test_ok' },
+    },
+    { 'idempotency-key': `order-${member.id}` },
+  );
 
   await enterAs(page, session, '/rewards');
   const redeem = page.getByRole('button', { name: 'Redeem: £5.00 voucher' });
@@ -150,7 +215,9 @@ test('points from an order are redeemed for a voucher, but not offline', async (
   await redeem.click();
   await page.getByTestId('dialog-button-confirm').click();
   await expect(page.getByTestId('rewards-owned')).toContainText('£5.00 voucher');
-  await expect(page.getByTestId('rewards-balance')).toHaveText(String(Math.floor(totalMinor / 100) - 400));
+  await expect(page.getByTestId('rewards-balance')).toHaveText(
+    String(Math.floor(totalMinor / 100) - 400),
+  );
   await expect(page.getByTestId('rewards-entry').first()).toContainText('−400');
   await expect(page.getByTestId('dialog-button-confirm')).toBeHidden();
   await expectAccessible(page);

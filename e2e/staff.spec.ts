@@ -1,7 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import { RECORD_KINDS } from '@shop/contract';
 import sharp from 'sharp';
-import { demoStaff, enterAs, enterAsGuest, enterAsMember, expect, expectAccessible, LAPTOP, newGuest, test } from './support';
+import {
+  demoStaff,
+  enterAs,
+  enterAsGuest,
+  enterAsMember,
+  expect,
+  expectAccessible,
+  LAPTOP,
+  newGuest,
+  test,
+} from './support';
 
 const input = (page, path) => page.getByTestId(`staff-field-${path}`);
 const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
@@ -27,11 +37,15 @@ async function pickFiles(page, testID, files) {
 const photo = async (name, background = 'teal') => ({
   name,
   mimeType: 'image/png',
-  buffer: await sharp({ create: { width: 300, height: 400, channels: 3, background } }).png().toBuffer(),
+  buffer: await sharp({ create: { width: 300, height: 400, channels: 3, background } })
+    .png()
+    .toBuffer(),
 });
 const sheet = text => ({ name: 'season.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 
-test('acceptance 4: a merchandiser creates a live product, which appears in Shop for that region only', async ({ page }) => {
+test('acceptance 4: a merchandiser creates a live product, which appears in Shop for that region only', async ({
+  page,
+}) => {
   await enterAs(page, await demoStaff('merchandiser'), '/staff');
   await expect(page.getByTestId('staff-menu-products')).toBeVisible();
   await expect(page.getByTestId('staff-menu-stories')).toHaveCount(0);
@@ -47,10 +61,18 @@ test('acceptance 4: a merchandiser creates a live product, which appears in Shop
   await expectAccessible(page);
 
   const size = at => `colourways.0.variants.${at}`;
-  await fill(page, { priceMinor: '29.99', 'colourways.0.name': 'Teal', [`${size(0)}.size`]: 'M', [`${size(0)}.stock.warehouse`]: '3' });
+  await fill(page, {
+    priceMinor: '29.99',
+    'colourways.0.name': 'Teal',
+    [`${size(0)}.size`]: 'M',
+    [`${size(0)}.stock.warehouse`]: '3',
+  });
   await button(page, 'Add a size').click();
   await fill(page, { [`${size(1)}.size`]: 'L', [`${size(1)}.stock.warehouse`]: '3' });
-  await pickFiles(page, 'staff-field-colourways.0.imagePaths', { ...sheet('no picture'), name: 'front.png' });
+  await pickFiles(page, 'staff-field-colourways.0.imagePaths', {
+    ...sheet('no picture'),
+    name: 'front.png',
+  });
   await expect(shown(page, 'Use a JPEG')).toBeVisible();
   await pickFiles(page, 'staff-field-colourways.0.imagePaths', await photo('front.png'));
   await expect(page.getByRole('img', { name: 'Picture 1' })).toBeVisible();
@@ -64,11 +86,17 @@ test('acceptance 4: a merchandiser creates a live product, which appears in Shop
   const { api } = await newGuest();
   const { items } = await api('GET /products?region=GB&q=quillon');
   const { variants } = await api(`GET /products/${items[0].id}`);
-  expect(variants).toMatchObject([{ size: 'M', available: 3 }, { size: 'L', available: 3 }]);
+  expect(variants).toMatchObject([
+    { size: 'M', available: 3 },
+    { size: 'L', available: 3 },
+  ]);
   expect((await api('GET /products?region=US&q=quillon')).items).toEqual([]);
 });
 
-test('a season is imported, its collection is scheduled, and it shows in Shop', async ({ page, context }) => {
+test('a season is imported, its collection is scheduled, and it shows in Shop', async ({
+  page,
+  context,
+}) => {
   await page.setViewportSize(LAPTOP);
   await enterAs(page, await demoStaff('merchandiser'), '/staff/import');
   const season = price => `Title;Gender;Colour;Size;Price;Stock;Images
@@ -81,7 +109,10 @@ Vantor Tights;women;Black;S;45,00;6;tights.png`;
   await expectAccessible(page);
 
   await pickFiles(page, 'import-pick-sheet', sheet(season('89,95')));
-  await pickFiles(page, 'import-pick-pictures', [await photo('jacket.png', 'red'), await photo('tights.png')]);
+  await pickFiles(page, 'import-pick-pictures', [
+    await photo('jacket.png', 'red'),
+    await photo('tights.png'),
+  ]);
   await page.getByRole('switch', { name: 'Put the products on sale' }).click();
   await run.click();
   await expect(page.getByTestId('import-banner-counts')).toContainText(/Ready to import.*New: 2/);
@@ -95,7 +126,8 @@ Vantor Tights;women;Black;S;45,00;6;tights.png`;
   await fill(page, { title: 'Vantor season', startsAt: '2099-03-01 10:00', endsAt: '2099-06-30' });
   await input(page, 'productIds').click();
   await page.getByRole('dialog').getByTestId('staff-field-search').fill('vantor');
-  for (const name of [/Vantor Jacket/, /Vantor Tights/]) await page.getByRole('checkbox', { name }).click();
+  for (const name of [/Vantor Jacket/, /Vantor Tights/])
+    await page.getByRole('checkbox', { name }).click();
   await expectAccessible(page);
   await page.getByTestId('staff-picker-done').click();
   await button(page, 'Move Vantor Tights up').click();
@@ -119,16 +151,28 @@ Vantor Tights;women;Black;S;45,00;6;tights.png`;
   const shopper = await context.newPage();
   await enterAsGuest(shopper, '/collections');
   await shown(shopper, 'Vantor season').click();
-  await expect(shown(shopper, /^Vantor (Tights|Jacket)$/)).toHaveText(['Vantor Tights', 'Vantor Jacket']);
+  await expect(shown(shopper, /^Vantor (Tights|Jacket)$/)).toHaveText([
+    'Vantor Tights',
+    'Vantor Jacket',
+  ]);
 });
 
-test('a changed form asks before it is left, and never overwrites a newer change', async ({ page }) => {
+test('a changed form asks before it is left, and never overwrites a newer change', async ({
+  page,
+}) => {
   const { api } = await enterAs(page, await demoStaff('editor'), '/staff');
-  const interest = await api('POST /staff/interests', { kind: 'team', name: 'Aa Harriers', sportTag: null });
+  const interest = await api('POST /staff/interests', {
+    kind: 'team',
+    name: 'Aa Harriers',
+    sportTag: null,
+  });
   await page.getByTestId('staff-menu-interests').click();
   await button(page, /^Aa Harriers/).click();
   await fill(page, { name: 'Aa Mine' });
-  for (const leave of [() => button(page, 'Back').click(), () => page.evaluate(() => history.back())]) {
+  for (const leave of [
+    () => button(page, 'Back').click(),
+    () => page.evaluate(() => history.back()),
+  ]) {
     await leave();
     await expect(shown(page, 'Discard your changes?')).toBeVisible();
     await button(page, 'Cancel').click();
@@ -157,7 +201,19 @@ const ADDED = {
   rewards: [{ title: 'A day at the track', costPoints: '90000' }, { kind: 'Experience' }],
   colours: [{ name: 'Dusk' }, { family: 'Purple' }],
   stories: [{ title: 'Hill repeats', body: 'Go **up**.' }, { kind: 'Coaching' }],
-  events: [{ title: 'Track night', startsAt: '2020-05-01 18:00', endsAt: '2020-05-01 20:00', capacity: '20', city: 'London', venue: 'The track', lat: '51.5', lng: '-0.12' }, { kind: 'Workout' }],
+  events: [
+    {
+      title: 'Track night',
+      startsAt: '2020-05-01 18:00',
+      endsAt: '2020-05-01 20:00',
+      capacity: '20',
+      city: 'London',
+      venue: 'The track',
+      lat: '51.5',
+      lng: '-0.12',
+    },
+    { kind: 'Workout' },
+  ],
   interests: [{ name: 'Padel', sportTag: 'Padel' }],
 };
 

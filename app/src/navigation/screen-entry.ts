@@ -8,7 +8,7 @@ export interface ScreenEntry {
   /** `docked` keeps the dock in view. Left out, the screen takes the whole window. */
   place?: 'docked' | 'modal';
   /** The tab that the dock marks, however the screen was reached. */
-  tab?: 'Shop';
+  tab?: 'Shop' | 'Staff';
   /** Keeps its code from being fetched ahead. */
   onDemand?: boolean;
   /** The number on its tab in the dock. */

@@ -8,12 +8,21 @@ export interface ImportChoices extends Omit<ImportOptions, 'dryRun'> {
   pictures: PickedFile[];
 }
 
-export async function importCatalogue({ sheet, pictures, gender, ...flags }: ImportChoices, dryRun: boolean): Promise<ImportReport> {
+export async function importCatalogue(
+  { sheet, pictures, gender, ...flags }: ImportChoices,
+  dryRun: boolean,
+): Promise<ImportReport> {
   const form = new FormData();
   if (sheet) form.append('sheet', sheet.file);
   for (const { file } of pictures) form.append('picture', file);
-  const switches = Object.fromEntries(Object.entries({ ...flags, dryRun }).map(([name, on]) => [name, String(on)]));
-  const report = await api('POST /staff/import', { form, query: { ...switches, gender }, timeout: 0 });
+  const switches = Object.fromEntries(
+    Object.entries({ ...flags, dryRun }).map(([name, on]) => [name, String(on)]),
+  );
+  const report = await api('POST /staff/import', {
+    form,
+    query: { ...switches, gender },
+    timeout: 0,
+  });
   if (!dryRun) showStaffChange();
   return report;
 }

@@ -1,5 +1,10 @@
 import type { DropListing } from '@shop/contract';
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useRegion } from '../context/region';
 import { useSession } from '../context/session';
 import { api } from './api';
@@ -35,7 +40,12 @@ export function useDropAlerts(): UseQueryResult<DropList> {
 
 /** Read again when the app comes back, as it does from the system's settings. */
 export function usePushPermission(): PushPermission | undefined {
-  return useQuery({ queryKey: PERMISSION_KEY, queryFn: push.getPermission, networkMode: 'always', staleTime: 0 }).data;
+  return useQuery({
+    queryKey: PERMISSION_KEY,
+    queryFn: push.getPermission,
+    networkMode: 'always',
+    staleTime: 0,
+  }).data;
 }
 
 export async function askForPushPermission(): Promise<void> {
@@ -44,7 +54,8 @@ export async function askForPushPermission(): Promise<void> {
 
 export function useSetDropAlert(id: string): UseMutationResult<void, Error, boolean> {
   return useMutation({
-    mutationFn: wanted => api(wanted ? 'PUT /me/drop-alerts/:id' : 'DELETE /me/drop-alerts/:id', { params: { id } }),
+    mutationFn: wanted =>
+      api(wanted ? 'PUT /me/drop-alerts/:id' : 'DELETE /me/drop-alerts/:id', { params: { id } }),
     async onSuccess() {
       // A guest's first alert also starts the first read, which may have overtaken it.
       await queryCache.cancelQueries({ queryKey: ALERTS_KEY });

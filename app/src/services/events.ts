@@ -1,5 +1,13 @@
 import type { EventCity, LocalEvent, RouteOutput } from '@shop/contract';
-import { useInfiniteQuery, useMutation, useQuery, type InfiniteData, type UseInfiniteQueryResult, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useRegion } from '../context/region';
 import { api } from './api';
 import { queryCache } from './query-cache';
@@ -21,11 +29,14 @@ export function useEventCities(): UseQueryResult<{ items: EventCity[] }> {
   });
 }
 
-export function useEvents(search: EventSearch): UseInfiniteQueryResult<InfiniteData<RouteOutput<'GET /events'>>> {
+export function useEvents(
+  search: EventSearch,
+): UseInfiniteQueryResult<InfiniteData<RouteOutput<'GET /events'>>> {
   const { code: region } = useRegion();
   return useInfiniteQuery({
     queryKey: ['events', region, search],
-    queryFn: ({ pageParam: cursor, signal }) => api('GET /events', { query: { region, ...search, cursor }, signal }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api('GET /events', { query: { region, ...search, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     meta: { persist: 'GET /events' },
@@ -45,7 +56,10 @@ export function useEvent(id: string): UseQueryResult<LocalEvent> {
 export function useSetRegistration(id: string): UseMutationResult<LocalEvent, Error, boolean> {
   const queryKey = eventKey(id);
   return useMutation({
-    mutationFn: wanted => api(wanted ? 'PUT /events/:id/registration' : 'DELETE /events/:id/registration', { params: { id } }),
+    mutationFn: wanted =>
+      api(wanted ? 'PUT /events/:id/registration' : 'DELETE /events/:id/registration', {
+        params: { id },
+      }),
     async onSettled(event) {
       await queryCache.cancelQueries({ queryKey });
       if (event) queryCache.setQueryData(queryKey, event);

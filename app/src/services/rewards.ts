@@ -1,5 +1,13 @@
 import type { Redemption, Reward, RouteOutput } from '@shop/contract';
-import { useInfiniteQuery, useMutation, useQuery, type InfiniteData, type UseInfiniteQueryResult, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useRegion } from '../context/region';
 import { useSession } from '../context/session';
 import { api } from './api';
@@ -25,10 +33,13 @@ export function useOwnRewards(): UseQueryResult<RouteOutput<'GET /me/rewards'>> 
   });
 }
 
-export function usePointsHistory(): UseInfiniteQueryResult<InfiniteData<RouteOutput<'GET /me/points'>>> {
+export function usePointsHistory(): UseInfiniteQueryResult<
+  InfiniteData<RouteOutput<'GET /me/points'>>
+> {
   return useInfiniteQuery({
     queryKey: ['points', 'history'],
-    queryFn: ({ pageParam: cursor, signal }) => api('GET /me/points', { query: { cursor }, signal }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api('GET /me/points', { query: { cursor }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     enabled: useSession().member !== null,
@@ -41,9 +52,14 @@ export function refreshPoints(): Promise<void> {
   return queryCache.invalidateQueries({ queryKey: ['points'] });
 }
 
-export function useRedeem(): UseMutationResult<Redemption, Error, { rewardId: string; key: string }> {
+export function useRedeem(): UseMutationResult<
+  Redemption,
+  Error,
+  { rewardId: string; key: string }
+> {
   return useMutation({
-    mutationFn: ({ rewardId: id, key }) => api('POST /rewards/:id/redeem', { params: { id }, headers: { 'idempotency-key': key } }),
+    mutationFn: ({ rewardId: id, key }) =>
+      api('POST /rewards/:id/redeem', { params: { id }, headers: { 'idempotency-key': key } }),
     onSettled() {
       // Checkout offers the vouchers and points too.
       void queryCache.invalidateQueries();

@@ -1,5 +1,11 @@
 import type { RecordKind, RemovableKind, SavedRecord, StaffRow } from '@shop/contract';
-import { keepPreviousData, useInfiniteQuery, useQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { api } from './api';
 import type { PickedFile } from './device/pick-images';
 import { queryCache } from './query-cache';
@@ -10,7 +16,8 @@ const UPLOAD_TIMEOUT_MS = 120_000;
 export function useRows(kind: RecordKind, q: string): UseInfiniteQueryResult<StaffRow[]> {
   return useInfiniteQuery({
     queryKey: ['staff', kind, 'list', q],
-    queryFn: ({ pageParam: cursor, signal }) => api(`GET /staff/${kind}`, { query: { q, cursor, id: [] }, signal }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api(`GET /staff/${kind}`, { query: { q, cursor, id: [] }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     select: ({ pages }) => pages.flatMap(page => page.items),
@@ -22,7 +29,10 @@ export function useRows(kind: RecordKind, q: string): UseInfiniteQueryResult<Sta
 const IDS_A_CALL = 100;
 
 /** The rows of the records that a form refers to, by id. */
-export function useRowsById(kind: RecordKind, ids: string[]): UseQueryResult<Map<string, StaffRow>> {
+export function useRowsById(
+  kind: RecordKind,
+  ids: string[],
+): UseQueryResult<Map<string, StaffRow>> {
   const sorted = [...ids].sort();
   return useQuery({
     queryKey: ['staff', kind, 'rows', sorted],
@@ -30,7 +40,8 @@ export function useRowsById(kind: RecordKind, ids: string[]): UseQueryResult<Map
       const rows = new Map<string, StaffRow>();
       for (let at = 0; at < sorted.length; at += IDS_A_CALL) {
         const query = { id: sorted.slice(at, at + IDS_A_CALL) };
-        for (const row of (await api(`GET /staff/${kind}`, { query, signal })).items) rows.set(row.id, row);
+        for (const row of (await api(`GET /staff/${kind}`, { query, signal })).items)
+          rows.set(row.id, row);
       }
       return rows;
     },
@@ -42,7 +53,8 @@ export function useRowsById(kind: RecordKind, ids: string[]): UseQueryResult<Map
 export function useRecord(kind: RecordKind, id?: string): UseQueryResult<SavedRecord | null> {
   return useQuery({
     queryKey: ['staff', kind, 'record', id],
-    queryFn: ({ signal }) => (id ? api(`GET /staff/${kind}/:id`, { params: { id }, signal }) : null),
+    queryFn: ({ signal }) =>
+      id ? api(`GET /staff/${kind}/:id`, { params: { id }, signal }) : null,
     staleTime: 'static',
     gcTime: 0,
   });
@@ -54,8 +66,14 @@ export function showStaffChange(): void {
   void Promise.allSettled([refreshShop(), refreshMember()]);
 }
 
-export async function saveRecord(kind: RecordKind, body: Record<string, unknown>, id?: string): Promise<SavedRecord> {
-  const saved = await (id ? api(`PUT /staff/${kind}/:id`, { params: { id }, body }) : api(`POST /staff/${kind}`, { body }));
+export async function saveRecord(
+  kind: RecordKind,
+  body: Record<string, unknown>,
+  id?: string,
+): Promise<SavedRecord> {
+  const saved = await (id
+    ? api(`PUT /staff/${kind}/:id`, { params: { id }, body })
+    : api(`POST /staff/${kind}`, { body }));
   showStaffChange();
   return saved;
 }

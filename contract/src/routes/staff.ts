@@ -1,13 +1,26 @@
 import { z } from 'zod';
-import { isRemovable, KEPT_BY, RECORD_KINDS, type RecordKind, type RemovableKind } from '../rules/editable';
+import {
+  isRemovable,
+  KEPT_BY,
+  RECORD_KINDS,
+  type RecordKind,
+  type RemovableKind,
+} from '../rules/editable';
 import type { StaffRole } from '../rules/roles';
 import { idParams, pageOf } from '../schemas/common';
 import { interestFieldsSchema } from '../schemas/interest';
 import { collectionInputSchema, dropInputSchema } from '../schemas/product-input';
 import { regionSchema } from '../schemas/shop';
 import {
-  colourNameFieldsSchema, promotionFieldsSchema, staffEventSchema, staffListQuery, staffProductSchema,
-  staffRewardSchema, staffRowSchema, storeFieldsSchema, teamFieldsSchema,
+  colourNameFieldsSchema,
+  promotionFieldsSchema,
+  staffEventSchema,
+  staffListQuery,
+  staffProductSchema,
+  staffRewardSchema,
+  staffRowSchema,
+  storeFieldsSchema,
+  teamFieldsSchema,
 } from '../schemas/staff';
 import { storyFieldsSchema } from '../schemas/story';
 import type { RouteTable } from './route-spec';
@@ -52,8 +65,19 @@ function routesOf(kind: RecordKind): RouteTable {
       query: staffListQuery,
       response: rowPage,
     },
-    [`GET ${one}`]: { summary: `Read one of the ${kind}`, access, params: idParams, response: saved },
-    [`POST ${all}`]: { summary: `Add to the ${kind}`, access, body: fields, response: saved, status: 201 },
+    [`GET ${one}`]: {
+      summary: `Read one of the ${kind}`,
+      access,
+      params: idParams,
+      response: saved,
+    },
+    [`POST ${all}`]: {
+      summary: `Add to the ${kind}`,
+      access,
+      body: fields,
+      response: saved,
+      status: 201,
+    },
     [`PUT ${one}`]: {
       summary: `Change one of the ${kind}, unless \`version\` is out of date`,
       access,
@@ -75,7 +99,10 @@ type OfOne = { params: typeof idParams };
 type Saved = { response: z.ZodType<SavedRecord> };
 
 /** Typed alike for every kind, so that one handler and one form serve them all. */
-type RecordRoutes = Record<`GET /staff/${RecordKind}`, Spec<{ query: typeof staffListQuery; response: typeof rowPage }>> &
+type RecordRoutes = Record<
+  `GET /staff/${RecordKind}`,
+  Spec<{ query: typeof staffListQuery; response: typeof rowPage }>
+> &
   Record<`GET /staff/${RecordKind}/:id`, Spec<OfOne & Saved>> &
   Record<`POST /staff/${RecordKind}`, Spec<{ body: Fields } & Saved>> &
   Record<`PUT /staff/${RecordKind}/:id`, Spec<OfOne & { body: Fields } & Saved>> &

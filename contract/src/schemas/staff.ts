@@ -2,7 +2,16 @@ import { z } from 'zod';
 import { COLOUR_FAMILY_IDS } from '../rules/colours';
 import { FIELD_FAULTS } from '../rules/field-faults';
 import { STAFF_ROLES } from '../rules/roles';
-import { cursorSchema, emailSchema, idSchema, instantSchema, lineOfText, minorSchema, regionCodeSchema, repeated } from './common';
+import {
+  cursorSchema,
+  emailSchema,
+  idSchema,
+  instantSchema,
+  lineOfText,
+  minorSchema,
+  regionCodeSchema,
+  repeated,
+} from './common';
 import { eventFieldsSchema } from './event';
 import { colourwayInputSchema, productInputSchema, variantInputSchema } from './product-input';
 import { rewardFieldsSchema } from './reward';
@@ -49,7 +58,13 @@ const useLimit = z.int().min(1).max(100_000_000).nullable().default(null);
 
 export const promotionFieldsSchema = z
   .object({
-    code: z.string().trim().toUpperCase().min(1).max(40).regex(/^[A-Z0-9_-]*$/, FIELD_FAULTS.notACode),
+    code: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .min(1)
+      .max(40)
+      .regex(/^[A-Z0-9_-]*$/, FIELD_FAULTS.notACode),
     percentOff: z.int().min(1).max(100),
     validFrom: instantSchema,
     /** The first instant at which the code no longer works. */

@@ -11,12 +11,14 @@ export interface BitmapProps {
 
 export function Bitmap({ uri, alt, fit }: BitmapProps): ReactElement {
   return (
-    <View style={[StyleSheet.absoluteFill, fit === 'contain' && styles.blended]}><Image
-      source={{ uri }}
-      alt={alt || undefined}
-      resizeMode={fit}
-      style={StyleSheet.absoluteFill}
-    /></View>
+    <View style={[StyleSheet.absoluteFill, fit === 'contain' && styles.blended]}>
+      <Image
+        source={{ uri }}
+        alt={alt || undefined}
+        resizeMode={fit}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 

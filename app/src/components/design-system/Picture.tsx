@@ -53,5 +53,10 @@ export function Picture({
 }
 
 const styles = StyleSheet.create({
-  tile: { isolation: 'isolate', overflow: 'hidden', borderRadius: radius.tile, backgroundColor: colours.tile },
+  tile: {
+    isolation: 'isolate',
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    backgroundColor: colours.tile,
+  },
 });

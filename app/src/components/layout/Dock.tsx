@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '../../hooks/use-layout';
 import { colours, columnWidths, gutter, radius, shadows, sizes, space } from '../../theme';
 import { useCommonText } from '../../translations/common';
 import {
@@ -23,6 +24,8 @@ export interface DockItem {
 }
 
 const INSET = 4;
+/** The tab widths below which its label shrinks, and then gives way to the icon alone. */
+const TAB_WIDTHS = { roomy: 64, labelled: 56 };
 const useNoCount = (): number => 0;
 
 /** The room that the dock takes at the foot of the window. */
@@ -37,7 +40,8 @@ function DockTab({
   onPress,
   useCount = useNoCount,
   testID,
-}: DockItem): ReactElement {
+  width,
+}: DockItem & { width: number }): ReactElement {
   const t = useCommonText();
   const count = useCount();
   const colour = active ? 'ink' : 'muted';
@@ -54,16 +58,18 @@ function DockTab({
         <Icon icon={icon} size={22} colour={colour} />
         <CountBubble count={count} testID={`${testID}-count`} />
       </View>
-      <Text
-        variant="caption"
-        weight={active ? 'semibold' : 'medium'}
-        colour={colour}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={styles.label}
-      >
-        {label}
-      </Text>
+      {width >= TAB_WIDTHS.labelled && (
+        <Text
+          variant="caption"
+          weight={active ? 'semibold' : 'medium'}
+          colour={colour}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+          style={[styles.label, width < TAB_WIDTHS.roomy && styles.tight]}
+        >
+          {label}
+        </Text>
+      )}
     </Tappable>
   );
 }
@@ -71,6 +77,7 @@ function DockTab({
 export function Dock({ items }: { items: DockItem[] }): ReactElement {
   const t = useCommonText();
   const glide = useGlide(['transform']);
+  const tabWidth = (useLayout().width - 2 * (gutter.grid + INSET)) / items.length;
   const index = items.findIndex(item => item.active);
   return (
     <View
@@ -90,7 +97,7 @@ export function Dock({ items }: { items: DockItem[] }): ReactElement {
             />
           )}
           {items.map(item => (
-            <DockTab key={item.testID} {...item} />
+            <DockTab key={item.testID} {...item} width={tabWidth} />
           ))}
         </View>
       </View>
@@ -129,4 +136,5 @@ const styles = StyleSheet.create({
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
   label: { fontSize: 11, letterSpacing: -0.2 },
+  tight: { fontSize: 10 },
 });

@@ -2,7 +2,14 @@ import type { DropListing } from '@shop/contract';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Notice, OfflineBanner, QueryView, SkeletonRows, Stack, Text } from '../../components/design-system';
+import {
+  Notice,
+  OfflineBanner,
+  QueryView,
+  SkeletonRows,
+  Stack,
+  Text,
+} from '../../components/design-system';
 import { Screen } from '../../components/layout';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { go } from '../../navigation/go';
@@ -12,14 +19,16 @@ import { useDropsText } from '../../translations/drops';
 import { AlertsBanner } from './components/AlertsBanner';
 import { DropRow } from './components/DropRow';
 
-const groupOf = (listing: DropListing): 'upcoming' | 'released' => (listing.drop.state === 'upcoming' ? 'upcoming' : 'released');
+const groupOf = (listing: DropListing): 'upcoming' | 'released' =>
+  listing.drop.state === 'upcoming' ? 'upcoming' : 'released';
 
 export function DropsScreen(): ReactElement {
   const t = useDropsText();
   const drops = useDrops();
   const refresh = usePullToRefresh(drops.refetch);
   const items = drops.data?.items ?? [];
-  const opensGroup = (listing: DropListing): boolean => items.find(other => groupOf(other) === groupOf(listing)) === listing;
+  const opensGroup = (listing: DropListing): boolean =>
+    items.find(other => groupOf(other) === groupOf(listing)) === listing;
   return (
     <Screen title={t('title')} scroll={false} testID="drops-screen">
       <Stack gap={8} style={styles.banners}>
@@ -31,13 +40,24 @@ export function DropsScreen(): ReactElement {
         keyExtractor={({ drop }) => drop.id}
         renderItem={({ item }) => (
           <Stack>
-            {opensGroup(item) && <Text variant="h3" heading={2}>{t(groupOf(item))}</Text>}
+            {opensGroup(item) && (
+              <Text variant="h3" heading={2}>
+                {t(groupOf(item))}
+              </Text>
+            )}
             <DropRow listing={item} />
           </Stack>
         )}
         ListEmptyComponent={
           <QueryView query={drops} skeleton={<SkeletonRows count={3} height={200} />}>
-            {() => <Notice icon={Zap} title={t('empty.title')} message={t('empty.message')} action={{ label: t('empty.action'), onPress: () => go('Shop') }} />}
+            {() => (
+              <Notice
+                icon={Zap}
+                title={t('empty.title')}
+                message={t('empty.message')}
+                action={{ label: t('empty.action'), onPress: () => go('Shop') }}
+              />
+            )}
           </QueryView>
         }
         contentContainerStyle={styles.list}

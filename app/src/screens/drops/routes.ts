@@ -5,5 +5,9 @@ export type DropsParams = {
 };
 
 export const dropsScreens: ScreenTable<DropsParams> = {
-  Drops: { link: 'drops', place: 'docked', load: () => import('./DropsScreen').then(m => m.DropsScreen) },
+  Drops: {
+    link: 'drops',
+    place: 'docked',
+    load: () => import('./DropsScreen').then(m => m.DropsScreen),
+  },
 };

@@ -3,7 +3,18 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, Notice, Picture, QueryView, RichText, Row, Stack, StatusPill, Text, type Glyph } from '../../components/design-system';
+import {
+  Icon,
+  Notice,
+  Picture,
+  QueryView,
+  RichText,
+  Row,
+  Stack,
+  StatusPill,
+  Text,
+  type Glyph,
+} from '../../components/design-system';
 import { PlaceMap } from '../../components/features/PlaceMap';
 import { ShareButton } from '../../components/features/ShareButton';
 import { Screen } from '../../components/layout';
@@ -20,7 +31,9 @@ function Fact({ icon, text }: { icon: Glyph; text: string }): ReactElement {
   return (
     <Row gap={12}>
       <Icon icon={icon} size={20} />
-      <Stack grow><Text>{text}</Text></Stack>
+      <Stack grow>
+        <Text>{text}</Text>
+      </Stack>
     </Row>
   );
 }
@@ -33,11 +46,19 @@ function EventPage({ event }: { event: LocalEvent }): ReactElement {
   const end = date(endsAt) === date(startsAt) ? time(endsAt) : dateTime(endsAt);
   return (
     <Stack gap={20}>
-      {!!event.imagePath && <Picture eager path={event.imagePath} alt="" fit="cover" aspectRatio={16 / 9} />}
+      {!!event.imagePath && (
+        <Picture eager path={event.imagePath} alt="" fit="cover" aspectRatio={16 / 9} />
+      )}
       <Stack gap={8}>
-        <Text variant="small" weight="medium" colour="muted">{t(`kind.${event.kind}`)}</Text>
-        <Text variant="h2" heading={1}>{event.title}</Text>
-        <View role="status"><StatusPill label={label} tone={tone} testID="event-status" /></View>
+        <Text variant="small" weight="medium" colour="muted">
+          {t(`kind.${event.kind}`)}
+        </Text>
+        <Text variant="h2" heading={1}>
+          {event.title}
+        </Text>
+        <View role="status">
+          <StatusPill label={label} tone={tone} testID="event-status" />
+        </View>
       </Stack>
       <Stack gap={8}>
         <Fact icon={CalendarDays} text={`${dateTime(startsAt)} – ${end}`} />
@@ -55,8 +76,23 @@ export function EventScreen(): ReactElement {
   const query = useEvent(eventId);
   const event = hasProblem(query.error, 'not_found') ? undefined : query.data;
   return (
-    <Screen title={event?.title ?? t('event')} hideTitle right={event && <ShareButton title={event.title} path={pathTo('Event', { eventId })} />} footer={event && <RegistrationBar event={event} />} testID="event-screen">
-      <QueryView query={query} missing={<Notice icon={CalendarDays} title={t('missing')} action={{ label: t('showAll'), onPress: () => goInstead('Events') }} />}>
+    <Screen
+      title={event?.title ?? t('event')}
+      hideTitle
+      right={event && <ShareButton title={event.title} path={pathTo('Event', { eventId })} />}
+      footer={event && <RegistrationBar event={event} />}
+      testID="event-screen"
+    >
+      <QueryView
+        query={query}
+        missing={
+          <Notice
+            icon={CalendarDays}
+            title={t('missing')}
+            action={{ label: t('showAll'), onPress: () => goInstead('Events') }}
+          />
+        }
+      >
         {found => <EventPage event={found} />}
       </QueryView>
     </Screen>

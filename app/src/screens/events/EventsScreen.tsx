@@ -1,7 +1,15 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Notice, OfflineBanner, QueryView, Row, Select, SkeletonRows, Stack } from '../../components/design-system';
+import {
+  Notice,
+  OfflineBanner,
+  QueryView,
+  Row,
+  Select,
+  SkeletonRows,
+  Stack,
+} from '../../components/design-system';
 import { PageEnd, readOn } from '../../components/features/PageEnd';
 import { Screen } from '../../components/layout';
 import { useRegion } from '../../context/region';
@@ -30,14 +38,21 @@ export function EventsScreen(): ReactElement {
   const events = useEvents({ city, ...periodBounds(period, timeZone, serverNow()) });
   const refresh = usePullToRefresh(events.refetch);
 
-  const cityOptions = [...new Set([EVERY_CITY, ...cities.map(each => each.city), shownCity])].map(value => ({ value, label: value === EVERY_CITY ? t('allCities') : value }));
+  const cityOptions = [...new Set([EVERY_CITY, ...cities.map(each => each.city), shownCity])].map(
+    value => ({ value, label: value === EVERY_CITY ? t('allCities') : value }),
+  );
   const showAll = (): void => {
     setCity(EVERY_CITY);
     setPeriod('any');
   };
   const empty =
     cities.length > 0 ? (
-      <Notice icon={CalendarDays} title={t('empty.filtered')} message={t('empty.widen')} action={{ label: t('showAll'), onPress: showAll }} />
+      <Notice
+        icon={CalendarDays}
+        title={t('empty.filtered')}
+        message={t('empty.widen')}
+        action={{ label: t('showAll'), onPress: showAll }}
+      />
     ) : (
       <Notice icon={CalendarDays} title={t('empty.title')} message={t('empty.message')} />
     );
@@ -52,15 +67,31 @@ export function EventsScreen(): ReactElement {
             {events.data && <OfflineBanner updatedAt={events.dataUpdatedAt} />}
             <Row wrap style={styles.filters}>
               <Stack style={styles.filter}>
-                <Select label={t('city')} options={cityOptions} value={shownCity} onChange={setCity} testID="events-select-city" />
+                <Select
+                  label={t('city')}
+                  options={cityOptions}
+                  value={shownCity}
+                  onChange={setCity}
+                  testID="events-select-city"
+                />
               </Stack>
               <Stack style={styles.filter}>
-                <Select label={t('date')} options={PERIODS.map(value => ({ value, label: t(`period.${value}`) }))} value={period} onChange={setPeriod} testID="events-select-date" />
+                <Select
+                  label={t('date')}
+                  options={PERIODS.map(value => ({ value, label: t(`period.${value}`) }))}
+                  value={period}
+                  onChange={setPeriod}
+                  testID="events-select-date"
+                />
               </Stack>
             </Row>
           </Stack>
         }
-        ListEmptyComponent={<QueryView query={events} skeleton={<SkeletonRows height={104} />}>{() => empty}</QueryView>}
+        ListEmptyComponent={
+          <QueryView query={events} skeleton={<SkeletonRows height={104} />}>
+            {() => empty}
+          </QueryView>
+        }
         ListFooterComponent={<PageEnd query={events} />}
         onEndReached={() => readOn(events)}
         contentContainerStyle={styles.list}

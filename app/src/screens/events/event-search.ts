@@ -19,14 +19,25 @@ export function periodBounds(period: Period, timeZone: string, now: number): Eve
     return new Date(wall - offsetAt(wall - offsetAt(wall))).toISOString();
   };
   const saturday = today.getUTCDay() === 0 ? -1 : SATURDAY - today.getUTCDay();
-  const days = { today: [0, 1], tomorrow: [1, 2], weekend: [saturday, saturday + 2], week: [0, 7] } as const;
+  const days = {
+    today: [0, 1],
+    tomorrow: [1, 2],
+    weekend: [saturday, saturday + 2],
+    week: [0, 7],
+  } as const;
   const [from, to] = days[period];
   return { from: midnight(from), to: midnight(to) };
 }
 
 /** The nearest city with events or, without a position, the profile's. Undefined means every city. */
-export function homeCity(cities: readonly EventCity[], position: Place | null | undefined, profileCity: string | null | undefined): string | undefined {
+export function homeCity(
+  cities: readonly EventCity[],
+  position: Place | null | undefined,
+  profileCity: string | null | undefined,
+): string | undefined {
   if (position) return byDistance(cities, position)[0]?.city;
   if (!profileCity) return undefined;
-  return cities.find(({ city }) => city.toLowerCase() === profileCity.toLowerCase())?.city ?? profileCity;
+  return (
+    cities.find(({ city }) => city.toLowerCase() === profileCity.toLowerCase())?.city ?? profileCity
+  );
 }

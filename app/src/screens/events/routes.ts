@@ -6,6 +6,10 @@ export type EventsParams = {
 };
 
 export const eventsScreens: ScreenTable<EventsParams> = {
-  Events: { link: 'events', place: 'docked', load: () => import('./EventsScreen').then(m => m.EventsScreen) },
+  Events: {
+    link: 'events',
+    place: 'docked',
+    load: () => import('./EventsScreen').then(m => m.EventsScreen),
+  },
   Event: { link: 'events/:eventId', load: () => import('./EventScreen').then(m => m.EventScreen) },
 };

@@ -9,12 +9,14 @@ export const fulfilmentScreens: ScreenTable<FulfilmentParams> = {
   StaffPickups: {
     link: 'staff/pickups',
     place: 'docked',
+    tab: 'Staff',
     onDemand: true,
     load: () => import('./PickupsScreen').then(m => m.PickupsScreen),
   },
   StaffWarehouse: {
     link: 'staff/warehouse',
     place: 'docked',
+    tab: 'Staff',
     onDemand: true,
     load: () => import('./WarehouseScreen').then(m => m.WarehouseScreen),
   },

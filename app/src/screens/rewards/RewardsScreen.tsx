@@ -1,7 +1,14 @@
 import type { PointsEntry } from '@shop/contract';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { OfflineBanner, QueryView, Row, SkeletonRows, Stack, Text } from '../../components/design-system';
+import {
+  OfflineBanner,
+  QueryView,
+  Row,
+  SkeletonRows,
+  Stack,
+  Text,
+} from '../../components/design-system';
 import { PageEnd, readOn } from '../../components/features/PageEnd';
 import { Screen } from '../../components/layout';
 import { useSession } from '../../context/session';
@@ -21,7 +28,9 @@ function HistoryRow({ entry: { reason, createdAt, delta } }: { entry: PointsEntr
     <Row testID="rewards-entry">
       <Stack gap={0} grow>
         <Text>{t(`reason.${reason}`)}</Text>
-        <Text variant="small" colour="muted">{date(createdAt)}</Text>
+        <Text variant="small" colour="muted">
+          {date(createdAt)}
+        </Text>
       </Stack>
       <Text variant="title">{`${delta < 0 ? '−' : '+'}${number(Math.abs(delta))}`}</Text>
     </Row>
@@ -40,12 +49,25 @@ function Overview(): ReactElement {
       <BalanceCard balance={balance} />
       {member && !!own?.items.length && <OwnRewards items={own.items} />}
       <Stack gap={8}>
-        <Text variant="h3" heading={2}>{t('available')}</Text>
-        <QueryView query={rewards} skeleton={<SkeletonRows count={3} height={104} />} isEmpty={({ items }) => items.length === 0} empty={<Text colour="muted">{t('none')}</Text>}>
-          {({ items }) => items.map(reward => <RewardOffer key={reward.id} reward={reward} balance={balance} />)}
+        <Text variant="h3" heading={2}>
+          {t('available')}
+        </Text>
+        <QueryView
+          query={rewards}
+          skeleton={<SkeletonRows count={3} height={104} />}
+          isEmpty={({ items }) => items.length === 0}
+          empty={<Text colour="muted">{t('none')}</Text>}
+        >
+          {({ items }) =>
+            items.map(reward => <RewardOffer key={reward.id} reward={reward} balance={balance} />)
+          }
         </QueryView>
       </Stack>
-      {member && <Text variant="h3" heading={2}>{t('history')}</Text>}
+      {member && (
+        <Text variant="h3" heading={2}>
+          {t('history')}
+        </Text>
+      )}
     </Stack>
   );
 }
@@ -79,4 +101,6 @@ export function RewardsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: space[12], paddingHorizontal: gutter.sheet, paddingVertical: space[8] } });
+const styles = StyleSheet.create({
+  list: { gap: space[12], paddingHorizontal: gutter.sheet, paddingVertical: space[8] },
+});

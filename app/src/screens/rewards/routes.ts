@@ -5,5 +5,9 @@ export type RewardsParams = {
 };
 
 export const rewardsScreens: ScreenTable<RewardsParams> = {
-  Rewards: { link: 'rewards', place: 'docked', load: () => import('./RewardsScreen').then(m => m.RewardsScreen) },
+  Rewards: {
+    link: 'rewards',
+    place: 'docked',
+    load: () => import('./RewardsScreen').then(m => m.RewardsScreen),
+  },
 };

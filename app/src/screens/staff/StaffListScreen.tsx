@@ -17,7 +17,14 @@ export function StaffListScreen(): ReactElement {
   const { kind } = useParams<'StaffList'>();
   const t = useStaffText();
   if (!RECORD_KINDS.includes(kind)) return <NotFoundScreen />;
-  const add = <IconButton icon={Plus} label={t(`kinds.${kind}.add`)} onPress={() => go('StaffRecord', { kind })} testID="staff-button-add" />;
+  const add = (
+    <IconButton
+      icon={Plus}
+      label={t(`kinds.${kind}.add`)}
+      onPress={() => go('StaffRecord', { kind })}
+      testID="staff-button-add"
+    />
+  );
   return (
     <RoleGate roles={[KEPT_BY[kind]]}>
       <Screen title={t(`kinds.${kind}.all`)} right={add} scroll={false} contentStyle={styles.page}>
@@ -29,7 +36,9 @@ export function StaffListScreen(): ReactElement {
               keyExtractor={row => row.id}
               keyboardShouldPersistTaps="handled"
               maintainVisibleContentPosition={{ disabled: true }}
-              renderItem={({ item }) => <RecordRow row={item} onPress={() => go('StaffRecord', { kind, id: item.id })} />}
+              renderItem={({ item }) => (
+                <RecordRow row={item} onPress={() => go('StaffRecord', { kind, id: item.id })} />
+              )}
               ListFooterComponent={more}
             />
           )}

@@ -15,10 +15,12 @@ function LoadedRecord({ kind, id }: { kind: RecordKind; id?: string }): ReactEle
   const title = t(`kinds.${kind}.${id ? 'edit' : 'add'}`);
   if (query.data !== undefined) {
     const reload = (): void => {
- showStaffChange();
- void query.refetch();
-};
-    return <RecordEditor key={query.dataUpdatedAt} {...{ kind, title, reload }} record={query.data} />;
+      showStaffChange();
+      void query.refetch();
+    };
+    return (
+      <RecordEditor key={query.dataUpdatedAt} {...{ kind, title, reload }} record={query.data} />
+    );
   }
   return (
     <Screen title={title} width="form">

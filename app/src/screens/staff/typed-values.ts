@@ -16,7 +16,9 @@ export function scaledNumber(decimals: number, mark: string): Notation {
   return {
     read(text) {
       const [, whole, fraction = ''] = /^(\d{1,12})(?:[.,](\d*))?$/.exec(text) ?? [];
-      return whole && fraction.length <= decimals ? Number(whole + fraction.padEnd(decimals, '0')) : undefined;
+      return whole && fraction.length <= decimals
+        ? Number(whole + fraction.padEnd(decimals, '0'))
+        : undefined;
     },
     write: (value: number) => (value / 10 ** decimals).toFixed(decimals).replace('.', mark),
   };
@@ -38,7 +40,8 @@ const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 const DAY_AND_TIME = /^(\d{4})-(\d\d?)-(\d\d?)(?:[ T,]+(\d\d?):(\d\d))?$/;
 
-const clockFace = (utc: number): string => new Date(utc).toISOString().slice(0, 16).replace('T', ' ');
+const clockFace = (utc: number): string =>
+  new Date(utc).toISOString().slice(0, 16).replace('T', ' ');
 
 /**
  * An instant as `2027-06-30 18:00` on the region's clocks. A day alone is its start, or for an end
@@ -55,7 +58,9 @@ export function wallClock(timeZone: string, isEnd = false): Notation {
       const typed = Date.parse(`${face.replace(' ', 'T')}:00Z`);
       if (Number.isNaN(typed) || clockFace(typed) !== face) return undefined;
       const wall = typed + (isEnd && !parts[4] ? DAY : 0);
-      const instant = [wall - DAY, wall + DAY].map(near => wall - offsetAt(near)).find(guess => guess + offsetAt(guess) === wall);
+      const instant = [wall - DAY, wall + DAY]
+        .map(near => wall - offsetAt(near))
+        .find(guess => guess + offsetAt(guess) === wall);
       return instant === undefined ? undefined : new Date(instant).toISOString();
     },
     write(value: string) {

@@ -28,10 +28,7 @@ const optionsSchema = z.object({
   countries: commaList.pipe(
     z.array(z.string().toUpperCase().refine(isCountry, 'must be two-letter country codes')),
   ),
-  currency: z
-    .string()
-    .toUpperCase()
-    .refine(isCurrency, 'must be such as GBP'),
+  currency: z.string().toUpperCase().refine(isCurrency, 'must be such as GBP'),
   timeZone: z.string().refine(isTimeZone, 'must be such as Europe/London'),
   address: shape.seller.shape.address,
   language: shape.language,

@@ -2,7 +2,11 @@ import { sqlMigration } from './sql-migration';
 
 /** Notes the products that a statement touched, so that no writer can forget the index. */
 const noteChanges = (table: string, column: string): string =>
-  [['insert', 'new'], ['update', 'new'], ['delete', 'old']]
+  [
+    ['insert', 'new'],
+    ['update', 'new'],
+    ['delete', 'old'],
+  ]
     .filter(([event]) => table !== 'stock' || event !== 'update')
     .map(
       ([event, rows]) => `create trigger note_${event} after ${event} on ${table}
@@ -182,15 +186,21 @@ export const catalogueMigration = sqlMigration(`
 
   ${noting('note_by_product', 'select array_agg(distinct "productId"::text) from touched having count(*) > 0')};
 
-  ${noting('note_by_variant', `select array_agg(distinct "productId"::text) from variants
-      where id = any(array(select "variantId" from touched)) having count(*) > 0`)};
+  ${noting(
+    'note_by_variant',
+    `select array_agg(distinct "productId"::text) from variants
+      where id = any(array(select "variantId" from touched)) having count(*) > 0`,
+  )};
 
   ${noting('note_variant', 'select array["productId"::text] from variants where id = new."variantId"')};
 
   ${noting('note_outline', 'values (null)')};
 
-  ${noting('note_region', `values (null), (array(
-      select id::text from products where region = coalesce(new.region, old.region)))`)};
+  ${noting(
+    'note_region',
+    `values (null), (array(
+      select id::text from products where region = coalesce(new.region, old.region)))`,
+  )};
 
   ${noting('note_drops', `values (array(select "productId"::text from drops where "collectionId" = new.id))`)};
 

@@ -1,4 +1,11 @@
-import type { AgeBand, ColourFamily, DropAccess, Gender, ProductStatus, SizeScaleId } from '@shop/contract';
+import type {
+  AgeBand,
+  ColourFamily,
+  DropAccess,
+  Gender,
+  ProductStatus,
+  SizeScaleId,
+} from '@shop/contract';
 import type { Generated } from 'kysely';
 
 /** A price that was charged, and the instant at which it last was. */
@@ -107,6 +114,19 @@ export interface CatalogueTables {
     version: Generated<number>;
   };
   colourNames: { region: string; name: string; family: ColourFamily };
-  wishlistItems: { shopperId: string; productId: string; colourwayId: string | null; variantId: string | null; addedAt: Date };
-  people: { id: string; shopperId: string; region: string; nickname: string; sizes: string[]; position: Generated<number> };
+  wishlistItems: {
+    shopperId: string;
+    productId: string;
+    colourwayId: string | null;
+    variantId: string | null;
+    addedAt: Date;
+  };
+  people: {
+    id: string;
+    shopperId: string;
+    region: string;
+    nickname: string;
+    sizes: string[];
+    position: Generated<number>;
+  };
 }

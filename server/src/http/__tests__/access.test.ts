@@ -31,21 +31,25 @@ const CALLERS = [
 function expected(access, { is }) {
   // An order is open to its secret link, and without that its route asks for a token after all.
   if (access === 'visitor' && is.length === 0) return expect.stringMatching(/admitted|unauth/);
-  if ([access].flat().some(needed => ['public', 'visitor', ...is].includes(needed))) return 'admitted';
+  if ([access].flat().some(needed => ['public', 'visitor', ...is].includes(needed)))
+    return 'admitted';
   if (is.length === 0) return 'unauthenticated';
   return access === 'member' ? 'members_only' : 'forbidden';
 }
 
 function outcome({ status, body }) {
   if (status >= 500) return `failed with ${status}`;
-  return ['unauthenticated', 'members_only', 'forbidden'].includes(body.code) ? body.code : 'admitted';
+  return ['unauthenticated', 'members_only', 'forbidden'].includes(body.code)
+    ? body.code
+    : 'admitted';
 }
 
 test('the routes served under the API are exactly those that declare their access', async () => {
   const app = buildServer(t.shop);
   const served = [];
   app.addHook('onRoute', ({ method, url }) => {
-    if (url.startsWith(API_PREFIX) && method !== 'HEAD') served.push(`${method} ${url.slice(API_PREFIX.length)}`);
+    if (url.startsWith(API_PREFIX) && method !== 'HEAD')
+      served.push(`${method} ${url.slice(API_PREFIX.length)}`);
   });
   await app.ready();
   await app.close();
@@ -53,15 +57,20 @@ test('the routes served under the API are exactly those that declare their acces
 });
 
 test('every route under /staff asks for a role', () => {
-  const open = Object.entries(routes).filter(([key, { access }]) => key.includes(' /staff') && !Array.isArray(access));
+  const open = Object.entries(routes).filter(
+    ([key, { access }]) => key.includes(' /staff') && !Array.isArray(access),
+  );
   expect(open).toEqual([]);
 });
 
 test.each(Object.keys(routes))('%s admits only those whom it names', async key => {
   const params = Object.fromEntries([...key.matchAll(/:(\w+)/g)].map(([, name]) => [name, 'none']));
   const seen = {};
-  for (const { name, enter } of CALLERS) seen[name] = outcome(await (await enter()).send(key, { params }));
-  expect(seen).toEqual(Object.fromEntries(CALLERS.map(caller => [caller.name, expected(routes[key].access, caller)])));
+  for (const { name, enter } of CALLERS)
+    seen[name] = outcome(await (await enter()).send(key, { params }));
+  expect(seen).toEqual(
+    Object.fromEntries(CALLERS.map(caller => [caller.name, expected(routes[key].access, caller)])),
+  );
 });
 
 test.each(RECORD_KINDS.filter(kind => kind !== 'team' && kind !== 'regions'))(

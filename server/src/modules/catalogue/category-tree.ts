@@ -28,8 +28,11 @@ export class CategoryTree {
 
   /** Each parent before its children. */
   inOrder(): Category[] {
-    const children = new Map(Object.entries(groupBy([...this.bySlug.values()], ({ parentSlug }) => parentSlug ?? '')));
-    const under = (slug: string): Category[] => (children.get(slug) ?? []).flatMap(child => [child, ...under(child.slug)]);
+    const children = new Map(
+      Object.entries(groupBy([...this.bySlug.values()], ({ parentSlug }) => parentSlug ?? '')),
+    );
+    const under = (slug: string): Category[] =>
+      (children.get(slug) ?? []).flatMap(child => [child, ...under(child.slug)]);
     return under('');
   }
 
@@ -55,10 +58,16 @@ export class CategoryTree {
   }
 }
 
-const nameKey = ({ name, parentSlug }: Pick<Category, 'name' | 'parentSlug'>): string => `${parentSlug ?? ''}/${slugOf(name) || name}`;
+const nameKey = ({ name, parentSlug }: Pick<Category, 'name' | 'parentSlug'>): string =>
+  `${parentSlug ?? ''}/${slugOf(name) || name}`;
 
 export async function readCategoryTree(db: Db, region: string): Promise<CategoryTree> {
   return new CategoryTree(
-    await db.selectFrom('categories').select(['slug', 'name', 'parentSlug', 'position']).where('region', '=', region).orderBy('position').execute(),
+    await db
+      .selectFrom('categories')
+      .select(['slug', 'name', 'parentSlug', 'position'])
+      .where('region', '=', region)
+      .orderBy('position')
+      .execute(),
   );
 }

@@ -8,7 +8,22 @@ import { readRecords, type ProductRecord } from './records';
 /** What `saveProducts` takes, so that saving it again changes nothing. Stock is units on hand. */
 export type StoredProduct = WholeProduct & { id: string; version: number };
 
-export const PLAIN_PRODUCT_FIELDS = ['handle', 'title', 'description', 'gender', 'ageBands', 'sportTags', 'interestIds', 'priceMinor', 'memberExclusive', 'status', 'materials', 'fit', 'manufacturer', 'safety'] as const;
+export const PLAIN_PRODUCT_FIELDS = [
+  'handle',
+  'title',
+  'description',
+  'gender',
+  'ageBands',
+  'sportTags',
+  'interestIds',
+  'priceMinor',
+  'memberExclusive',
+  'status',
+  'materials',
+  'fit',
+  'manufacturer',
+  'safety',
+] as const;
 
 function storedColourways({ colourways, variants }: ProductRecord): WholeProduct['colourways'] {
   return colourways
@@ -18,7 +33,16 @@ function storedColourways({ colourways, variants }: ProductRecord): WholeProduct
       variants: variants
         .filter(variant => variant.colourwayId === id && !variant.retired)
         .map(variant => ({
-          ...pick(variant, 'id', 'sku', 'size', 'sizeScale', 'priceMinor', 'compareAtMinor', 'maxPerOrder'),
+          ...pick(
+            variant,
+            'id',
+            'sku',
+            'size',
+            'sizeScale',
+            'priceMinor',
+            'compareAtMinor',
+            'maxPerOrder',
+          ),
           stock: variant.stock ?? {},
         })),
     }));
@@ -30,15 +54,29 @@ function storedProduct(record: ProductRecord, tree: CategoryTree): StoredProduct
     ...pick(record, 'id', 'version', ...PLAIN_PRODUCT_FIELDS),
     category: tree.pathTo(record.category).map(({ name }) => name),
     liveAt: record.liveAt?.toISOString() ?? null,
-    reduction: reducedMinor && reducedFrom && reducedUntil ? { priceMinor: reducedMinor, startsAt: reducedFrom.toISOString(), endsAt: reducedUntil.toISOString() } : null,
+    reduction:
+      reducedMinor && reducedFrom && reducedUntil
+        ? {
+            priceMinor: reducedMinor,
+            startsAt: reducedFrom.toISOString(),
+            endsAt: reducedUntil.toISOString(),
+          }
+        : null,
     colourways: storedColourways(record),
   };
 }
 
-export type ProductChoice = { ids: readonly string[] } | { handles: readonly string[] } | { afterHandle: string; limit: number };
+export type ProductChoice =
+  | { ids: readonly string[] }
+  | { handles: readonly string[] }
+  | { afterHandle: string; limit: number };
 
 /** A region's products of every status, by handle. Page with `afterHandle`, starting from ''. */
-export async function readProducts(db: Db, region: string, choice: ProductChoice): Promise<StoredProduct[]> {
+export async function readProducts(
+  db: Db,
+  region: string,
+  choice: ProductChoice,
+): Promise<StoredProduct[]> {
   const chosen =
     'ids' in choice
       ? sql`p.id = any(${choice.ids}) order by handle`

@@ -42,28 +42,50 @@ const recordsCounting = (units: string): RawBuilder<unknown> => sql`
     ) v) as variants`)}
   from products p`;
 
-const RECORDS = { available: recordsCounting('"onHand" - reserved'), onHand: recordsCounting('"onHand"') };
+const RECORDS = {
+  available: recordsCounting('"onHand" - reserved'),
+  onHand: recordsCounting('"onHand"'),
+};
 
 /** Whole products in one query. `where` sees them as `p`, and may end in an order and a limit. */
-export async function readRecords(db: Db, where: RawBuilder<unknown>, stock: keyof typeof RECORDS = 'available'): Promise<ProductRecord[]> {
+export async function readRecords(
+  db: Db,
+  where: RawBuilder<unknown>,
+  stock: keyof typeof RECORDS = 'available',
+): Promise<ProductRecord[]> {
   const { rows } = await sql<ProductRecord>`${RECORDS[stock]} where ${where}`.execute(db);
   return rows;
 }
 
 export type PricedProduct = Pick<ProductRow, 'priceMinor' | 'reducedFrom' | 'reducedUntil'>;
-export type PricedVariant = Pick<VariantRow, 'priceMinor' | 'compareAtMinor' | 'reducedMinor' | 'priorMinor'>;
+export type PricedVariant = Pick<
+  VariantRow,
+  'priceMinor' | 'compareAtMinor' | 'reducedMinor' | 'priorMinor'
+>;
 
 export function variantPrice(product: PricedProduct, variant: PricedVariant, now: Date): Price {
   const { reducedFrom: startsAt, reducedUntil: endsAt } = product;
   const { reducedMinor: priceMinor, priorMinor, compareAtMinor } = variant;
-  const reduction = startsAt && endsAt && priceMinor !== null && priorMinor !== null ? { priceMinor, priorMinor, startsAt, endsAt } : null;
-  return priceAt({ regularMinor: variant.priceMinor ?? product.priceMinor, compareAtMinor, reduction }, now);
+  const reduction =
+    startsAt && endsAt && priceMinor !== null && priorMinor !== null
+      ? { priceMinor, priorMinor, startsAt, endsAt }
+      : null;
+  return priceAt(
+    { regularMinor: variant.priceMinor ?? product.priceMinor, compareAtMinor, reduction },
+    now,
+  );
 }
 
-export function isLive({ status, liveAt }: Pick<ProductRow, 'status' | 'liveAt'>, now: Date): boolean {
+export function isLive(
+  { status, liveAt }: Pick<ProductRow, 'status' | 'liveAt'>,
+  now: Date,
+): boolean {
   return status === 'live' && liveAt !== null && liveAt.getTime() <= now.getTime();
 }
 
-export function isSellable(product: Pick<ProductRow, 'priceMinor'>, variant: Pick<VariantRow, 'priceMinor' | 'retired'>): boolean {
+export function isSellable(
+  product: Pick<ProductRow, 'priceMinor'>,
+  variant: Pick<VariantRow, 'priceMinor' | 'retired'>,
+): boolean {
   return !variant.retired && (variant.priceMinor ?? product.priceMinor) > 0;
 }

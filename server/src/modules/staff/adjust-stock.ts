@@ -12,9 +12,17 @@ export interface StockAdjustment {
 }
 
 /** Adds each difference to the units on hand now, whatever has been sold since the form was read. */
-export async function adjustStock(trx: Db, adjustments: StockAdjustment[], now: Date): Promise<void> {
+export async function adjustStock(
+  trx: Db,
+  adjustments: StockAdjustment[],
+  now: Date,
+): Promise<void> {
   if (adjustments.length === 0) return;
-  await openStock(trx, adjustments.map(adjustment => ({ ...adjustment, onHand: 0 })), now);
+  await openStock(
+    trx,
+    adjustments.map(adjustment => ({ ...adjustment, onHand: 0 })),
+    now,
+  );
   const { rows } = await sql<StockAdjustment & { onHand: number; reserved: number }>`
     select "variantId", "locationId", path, delta, "onHand" + delta as "onHand", reserved
     from json_to_recordset(${JSON.stringify(adjustments)}::json)

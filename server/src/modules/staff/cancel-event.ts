@@ -19,9 +19,16 @@ const NOTICES: Record<Language, (title: string, day: string) => MailContent> = {
 export async function cancelEvent({ shop, db, region: code }: Desk, id: string): Promise<void> {
   const now = shop.clock.now();
   const region = shop.regions.get(code);
-  const { title, startsAt } = await db.selectFrom('events').select(['title', 'startsAt']).where('id', '=', id).executeTakeFirstOrThrow();
+  const { title, startsAt } = await db
+    .selectFrom('events')
+    .select(['title', 'startsAt'])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
   if (startsAt > now) {
-    const day = startsAt.toLocaleDateString(localeOf(region), { dateStyle: 'long', timeZone: region.timeZone });
+    const day = startsAt.toLocaleDateString(localeOf(region), {
+      dateStyle: 'long',
+      timeZone: region.timeZone,
+    });
     await sql`
       insert into outbox (id, recipient, content, urgent, "dueAt")
       select ${newId()} || members.id, email, ${NOTICES[region.language](title, day)}, false, ${now}

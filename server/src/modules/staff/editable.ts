@@ -42,7 +42,11 @@ export interface Editable<Fields = Record<string, unknown>> {
   refresh?(shop: Shop): Promise<unknown>;
 }
 
-export function refuseValue(path: string, fault: FieldFault, facts?: Record<string, unknown>): never {
+export function refuseValue(
+  path: string,
+  fault: FieldFault,
+  facts?: Record<string, unknown>,
+): never {
   const message = FIELD_FAULTS[fault];
   refuse('invalid_request', `${path}: ${message}`, { ...facts, fields: [{ path, message }] });
 }
@@ -60,8 +64,13 @@ export async function requireInRegion(
   if (rows.length < ids.length) refuseValue(path, 'notInRegion');
 }
 
-export function requirePictures({ shop }: Desk, path: string, given: readonly (string | null)[]): void {
-  if (given.some(picture => picture !== null && !shop.media.has(picture))) refuseValue(path, 'noPicture');
+export function requirePictures(
+  { shop }: Desk,
+  path: string,
+  given: readonly (string | null)[],
+): void {
+  if (given.some(picture => picture !== null && !shop.media.has(picture)))
+    refuseValue(path, 'noPicture');
 }
 
 /** SQL for the state of something that runs between two instants. */

@@ -1,4 +1,11 @@
-import { isRemovable, RECORD_FIELDS, RECORD_KINDS, type FieldsOf, type RecordKind, type SavedRecord } from '@shop/contract';
+import {
+  isRemovable,
+  RECORD_FIELDS,
+  RECORD_KINDS,
+  type FieldsOf,
+  type RecordKind,
+  type SavedRecord,
+} from '@shop/contract';
 import pick from 'lodash/pick.js';
 import type { Caller } from '../../http/guards';
 import type { Route } from '../../http/route';
@@ -13,7 +20,18 @@ import { listRecords, readRecord, removeRecord, saveRecord } from './records';
 import { receivePicture } from './upload';
 
 const EDITABLES: { [Kind in RecordKind]: Editable<FieldsOf<Kind>> } = {
-  products, collections, drops, promotions, rewards, colours, stories, events, interests, team, stores, regions,
+  products,
+  collections,
+  drops,
+  promotions,
+  rewards,
+  colours,
+  stories,
+  events,
+  interests,
+  team,
+  stores,
+  regions,
 };
 
 export function staffRoutes(route: Route, shop: Shop): void {
@@ -25,14 +43,26 @@ export function staffRoutes(route: Route, shop: Shop): void {
     const shown = ['id', 'version', ...Object.keys(RECORD_FIELDS[kind].shape)];
     const view = (record: SavedRecord): SavedRecord => pick(record, shown) as SavedRecord;
 
-    route(`GET /staff/${kind}`, ({ caller, query }) => listRecords(editable, deskOf(caller), query));
-    route(`GET /staff/${kind}/:id`, ({ caller, params }) => readRecord(editable, deskOf(caller), params.id).then(view));
-    route(`POST /staff/${kind}`, ({ caller, body }) => saveRecord(editable, deskOf(caller), body).then(view));
-    route(`PUT /staff/${kind}/:id`, ({ caller, params, body }) => saveRecord(editable, deskOf(caller), body, params.id).then(view));
+    route(`GET /staff/${kind}`, ({ caller, query }) =>
+      listRecords(editable, deskOf(caller), query),
+    );
+    route(`GET /staff/${kind}/:id`, ({ caller, params }) =>
+      readRecord(editable, deskOf(caller), params.id).then(view),
+    );
+    route(`POST /staff/${kind}`, ({ caller, body }) =>
+      saveRecord(editable, deskOf(caller), body).then(view),
+    );
+    route(`PUT /staff/${kind}/:id`, ({ caller, params, body }) =>
+      saveRecord(editable, deskOf(caller), body, params.id).then(view),
+    );
     if (isRemovable(kind)) {
-      route(`DELETE /staff/${kind}/:id`, ({ caller, params }) => removeRecord(editable, deskOf(caller), params.id));
+      route(`DELETE /staff/${kind}/:id`, ({ caller, params }) =>
+        removeRecord(editable, deskOf(caller), params.id),
+      );
     }
   }
 
-  route('POST /media', async ({ request }) => ({ path: await shop.media.saveUpload(await receivePicture(request)) }));
+  route('POST /media', async ({ request }) => ({
+    path: await shop.media.saveUpload(await receivePicture(request)),
+  }));
 }

@@ -19,7 +19,9 @@ beforeEach(() => {
   jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
   jest.mocked(notifee.onForegroundEvent).mockReturnValue(() => undefined);
   jest.mocked(notifee.cancelTriggerNotifications).mockImplementation(async () => alarms.clear());
-  jest.mocked(notifee.createTriggerNotification).mockImplementation(async ({ id }, { timestamp }) => alarms.set(id, timestamp));
+  jest
+    .mocked(notifee.createTriggerNotification)
+    .mockImplementation(async ({ id }, { timestamp }) => alarms.set(id, timestamp));
 });
 
 async function askForFirstDrop() {

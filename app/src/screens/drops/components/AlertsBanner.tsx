@@ -19,5 +19,13 @@ export function AlertsBanner(): ReactElement | null {
     unasked: { label: t('allow'), onPress: () => void askForPushPermission().catch(showProblem) },
     denied: undefined,
   };
-  return <Banner tone="warning" icon={BellOff} message={t(reason)} action={actions[reason]} testID="drops-banner-silent" />;
+  return (
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      message={t(reason)}
+      action={actions[reason]}
+      testID="drops-banner-silent"
+    />
+  );
 }

@@ -1,7 +1,15 @@
 import type { DropListing } from '@shop/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Picture, showProblem, Stack, StatusPill, Switch, Tappable, Text } from '../../../components/design-system';
+import {
+  Picture,
+  showProblem,
+  Stack,
+  StatusPill,
+  Switch,
+  Tappable,
+  Text,
+} from '../../../components/design-system';
 import { Countdown } from '../../../components/features/Countdown';
 import { Price } from '../../../components/features/Price';
 import { usePurchaseBar } from '../../../hooks/use-purchase-bar';
@@ -24,7 +32,14 @@ function NotifySwitch({ dropId }: { dropId: string }): ReactElement {
     change.mutate(wanted, { onError: showProblem });
     if (wanted) void askForPushPermission().catch(showProblem);
   };
-  return <Switch label={t('notify')} value={change.isPending ? change.variables : saved} onChange={set} testID="drops-switch-notify" />;
+  return (
+    <Switch
+      label={t('notify')}
+      value={change.isPending ? change.variables : saved}
+      onChange={set}
+      testID="drops-switch-notify"
+    />
+  );
 }
 
 export function DropRow({ listing }: { listing: DropListing }): ReactElement {
@@ -42,16 +57,32 @@ export function DropRow({ listing }: { listing: DropListing }): ReactElement {
   };
   return (
     <Stack gap={8} style={styles.drop} testID="drops-row">
-      <Tappable flat role="link" label={`${product.title}, ${access}, ${status}`} onPress={open} style={styles.link} testID="drops-link-product">
-        <Picture path={product.colourways.find(({ id }) => id === product.colourwayId)?.imagePath} alt="" width={PICTURE_WIDTH} style={styles.picture} />
+      <Tappable
+        flat
+        role="link"
+        label={`${product.title}, ${access}, ${status}`}
+        onPress={open}
+        style={styles.link}
+        testID="drops-link-product"
+      >
+        <Picture
+          path={product.colourways.find(({ id }) => id === product.colourwayId)?.imagePath}
+          alt=""
+          width={PICTURE_WIDTH}
+          style={styles.picture}
+        />
         <Stack gap={4} grow>
           <StatusPill label={access} tone={drop.access === 'all' ? 'neutral' : 'good'} />
           <Text variant="title">{product.title}</Text>
           <Price {...product} />
-          <Text variant="small" colour="muted">{status}</Text>
+          <Text variant="small" colour="muted">
+            {status}
+          </Text>
           {!!early && state === 'upcoming' && (
             <Text variant="small" colour="muted">
-              {isAhead(early) ? t('earlyFrom', { when: dateTime(early) }) : t('everyoneFrom', { when: dateTime(drop.startsAt) })}
+              {isAhead(early)
+                ? t('earlyFrom', { when: dateTime(early) })
+                : t('everyoneFrom', { when: dateTime(drop.startsAt) })}
             </Text>
           )}
         </Stack>

@@ -15,10 +15,28 @@ export function EventRow({ event }: { event: LocalEvent }): ReactElement {
   const when = useFormat().dateTime(event.startsAt);
   const { label, tone } = useEventStatus(event);
   return (
-    <Tappable flat role="link" label={[event.title, when, event.city, label].join(', ')} onPress={() => go('Event', { eventId: event.id })} style={styles.row} testID="events-link-event">
-      {!!event.imagePath && <Picture path={event.imagePath} alt="" fit="cover" width={PICTURE_WIDTH * 1.5} aspectRatio={1} style={styles.picture} />}
+    <Tappable
+      flat
+      role="link"
+      label={[event.title, when, event.city, label].join(', ')}
+      onPress={() => go('Event', { eventId: event.id })}
+      style={styles.row}
+      testID="events-link-event"
+    >
+      {!!event.imagePath && (
+        <Picture
+          path={event.imagePath}
+          alt=""
+          fit="cover"
+          width={PICTURE_WIDTH * 1.5}
+          aspectRatio={1}
+          style={styles.picture}
+        />
+      )}
       <Stack gap={4} grow>
-        <Text variant="small" weight="medium" colour="muted">{when}</Text>
+        <Text variant="small" weight="medium" colour="muted">
+          {when}
+        </Text>
         <Text variant="title">{event.title}</Text>
         <Text variant="small" colour="muted">{`${t(`kind.${event.kind}`)} · ${event.city}`}</Text>
         <StatusPill label={label} tone={tone} />

@@ -18,15 +18,31 @@ export function BalanceCard({ balance }: { balance: number | undefined }): React
   return (
     <Stack gap={8} style={styles.card}>
       {balance === undefined ? (
-        <Text variant="h3" colour="page">{t('guest')}</Text>
+        <Text variant="h3" colour="page">
+          {t('guest')}
+        </Text>
       ) : (
         <Stack gap={0}>
-          <Text variant="small" weight="medium" colour="onInk">{t('balance')}</Text>
-          <Text variant="display" colour="accent" testID="rewards-balance">{number(balance)}</Text>
+          <Text variant="small" weight="medium" colour="onInk">
+            {t('balance')}
+          </Text>
+          <Text variant="display" colour="accent" testID="rewards-balance">
+            {number(balance)}
+          </Text>
         </Stack>
       )}
-      <Text variant="small" colour="onInk">{t('earning', { unit })}</Text>
-      {balance === undefined && <Button compact variant="accent" label={common('signIn')} onPress={() => requireMember()} style={styles.join} />}
+      <Text variant="small" colour="onInk">
+        {t('earning', { unit })}
+      </Text>
+      {balance === undefined && (
+        <Button
+          compact
+          variant="accent"
+          label={common('signIn')}
+          onPress={() => requireMember()}
+          style={styles.join}
+        />
+      )}
     </Stack>
   );
 }

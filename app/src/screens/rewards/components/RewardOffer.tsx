@@ -1,7 +1,15 @@
 import type { Reward } from '@shop/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Banner, Button, ConfirmDialog, Row, showSnackbar, Stack, Text } from '../../../components/design-system';
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  Row,
+  showSnackbar,
+  Stack,
+  Text,
+} from '../../../components/design-system';
 import { describeProblem } from '../../../i18n/describe-problem';
 import { useFormat } from '../../../i18n/use-format';
 import { requireMember } from '../../../navigation/join';
@@ -13,7 +21,13 @@ import { colours, radius, space } from '../../../theme';
 import { useRewardsText } from '../../../translations/rewards';
 
 /** `balance` is undefined for a guest. */
-export function RewardOffer({ reward, balance }: { reward: Reward; balance: number | undefined }): ReactElement {
+export function RewardOffer({
+  reward,
+  balance,
+}: {
+  reward: Reward;
+  balance: number | undefined;
+}): ReactElement {
   const t = useRewardsText();
   const { number } = useFormat();
   const online = useOnline();
@@ -41,11 +55,32 @@ export function RewardOffer({ reward, balance }: { reward: Reward; balance: numb
     <Row gap={12} wrap style={styles.offer} testID="rewards-offer">
       <Stack gap={4} style={styles.words}>
         <Text variant="title">{title}</Text>
-        {!!description && <Text variant="small" colour="muted">{description}</Text>}
-        <Text variant="small" weight="medium">{missing > 0 ? `${cost} · ${t('toGo', { points: number(missing) })}` : cost}</Text>
+        {!!description && (
+          <Text variant="small" colour="muted">
+            {description}
+          </Text>
+        )}
+        <Text variant="small" weight="medium">
+          {missing > 0 ? `${cost} · ${t('toGo', { points: number(missing) })}` : cost}
+        </Text>
       </Stack>
-      <Button compact label={t('redeem')} aria-label={`${t('redeem')}: ${title}`} disabled={!online || missing > 0} onPress={() => requireMember(ask)} testID="rewards-button-redeem" />
-      <ConfirmDialog visible={confirming} title={title} message={t('confirm', { points: cost })} confirmLabel={t('redeem')} busy={redeem.isPending} onConfirm={() => redeem.mutate({ rewardId, key }, { onSuccess: finish })} onClose={() => setConfirming(false)}>
+      <Button
+        compact
+        label={t('redeem')}
+        aria-label={`${t('redeem')}: ${title}`}
+        disabled={!online || missing > 0}
+        onPress={() => requireMember(ask)}
+        testID="rewards-button-redeem"
+      />
+      <ConfirmDialog
+        visible={confirming}
+        title={title}
+        message={t('confirm', { points: cost })}
+        confirmLabel={t('redeem')}
+        busy={redeem.isPending}
+        onConfirm={() => redeem.mutate({ rewardId, key }, { onSuccess: finish })}
+        onClose={() => setConfirming(false)}
+      >
         {redeem.error && <Banner tone="error" message={describeProblem(redeem.error)} />}
       </ConfirmDialog>
     </Row>
@@ -53,6 +88,11 @@ export function RewardOffer({ reward, balance }: { reward: Reward; balance: numb
 }
 
 const styles = StyleSheet.create({
-  offer: { padding: space[16], borderRadius: radius.tile, borderWidth: 1, borderColor: colours.hairline },
+  offer: {
+    padding: space[16],
+    borderRadius: radius.tile,
+    borderWidth: 1,
+    borderColor: colours.hairline,
+  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
 });

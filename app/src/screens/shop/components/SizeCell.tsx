@@ -5,7 +5,11 @@ import { colours, radius, space } from '../../../theme';
 import { useCountText } from '../hooks/use-count-text';
 
 /** The count stands beneath, since beside a size such as 4 it would read as part of the figure. */
-export function SizeCell({ label, count, ...rest }: TappableProps & { count: number }): ReactElement {
+export function SizeCell({
+  label,
+  count,
+  ...rest
+}: TappableProps & { count: number }): ReactElement {
   const counted = useCountText();
   const { selected } = rest;
   return (

@@ -10,7 +10,8 @@ test('a merchandiser adds a code, typed in pounds and London time', async () => 
   expect(await screen.findByText('Not saved. Check: Code, Percent off')).toBeTruthy();
 
   const typed = { code, percentOff: '15', minSubtotalMinor: '49,9', validTo: '2099-06-30' };
-  for (const [name, text] of Object.entries(typed)) fireEvent.changeText(screen.getByTestId(`staff-field-${name}`), text);
+  for (const [name, text] of Object.entries(typed))
+    fireEvent.changeText(screen.getByTestId(`staff-field-${name}`), text);
   fireEvent.press(screen.getByTestId('staff-button-save'));
   await screen.findByText('Saved');
   const { items } = await session.api(`GET /staff/promotions?q=${code}`);

@@ -3,7 +3,15 @@ import { StyleSheet } from 'react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Plus from 'lucide-react-native/icons/plus';
-import { Button, FieldFrame, Icon, Stack, Switch, Tappable, Text } from '../../../components/design-system';
+import {
+  Button,
+  FieldFrame,
+  Icon,
+  Stack,
+  Switch,
+  Tappable,
+  Text,
+} from '../../../components/design-system';
 import { colours, radius, sizes, space } from '../../../theme';
 import { useCommonText } from '../../../translations/common';
 import { useStaffText } from '../../../translations/staff';
@@ -18,21 +26,40 @@ import { RecordsInput } from './inputs/RecordsInput';
 import { StockInput, TypedInput } from './inputs/TypedInput';
 
 function Heading({ frame }: InputProps): ReactElement {
-  return <Text variant="h3" heading={2} style={styles.heading}>{frame.label}</Text>;
+  return (
+    <Text variant="h3" heading={2} style={styles.heading}>
+      {frame.label}
+    </Text>
+  );
 }
 
 /** Fields that are switched on or off together, such as a reduction. */
 function Section({ spec, path, value, frame, draft, onChange }: InputProps): ReactElement {
   return (
     <>
-      <Switch label={frame.label} detail={frame.hint} value={!!value} onChange={on => onChange(on ? {} : null)} />
-      {!!value && <FieldList fields={spec.fields} draft={draft} values={value as Values} prefix={`${path}.`} />}
+      <Switch
+        label={frame.label}
+        detail={frame.hint}
+        value={!!value}
+        onChange={on => onChange(on ? {} : null)}
+      />
+      {!!value && (
+        <FieldList
+          fields={spec.fields}
+          draft={draft}
+          values={value as Values}
+          prefix={`${path}.`}
+        />
+      )}
     </>
   );
 }
 
 function unitsIn({ stock = {}, variants = [] }: { stock?: Values; variants?: Values[] }): number {
-  const counts = [...Object.values(stock).map(count => Number(count) || 0), ...variants.map(unitsIn)];
+  const counts = [
+    ...Object.values(stock).map(count => Number(count) || 0),
+    ...variants.map(unitsIn),
+  ];
   return counts.reduce((sum, count) => sum + count, 0);
 }
 
@@ -56,22 +83,57 @@ function Group({ spec, path, value, frame, draft, onChange }: InputProps): React
         const isOpen = at === open;
         return (
           <Stack key={at} gap={16} style={[styles.entry, isOpen && styles.open]}>
-            <Tappable flat label={`${title}, ${units}`} aria-expanded={isOpen} onPress={() => setOpen(isOpen ? -1 : at)} style={styles.summary}>
+            <Tappable
+              flat
+              label={`${title}, ${units}`}
+              aria-expanded={isOpen}
+              onPress={() => setOpen(isOpen ? -1 : at)}
+              style={styles.summary}
+            >
               <Stack gap={0} grow>
                 <Text weight="medium">{title}</Text>
-                {!!fault && !isOpen && <Text variant="small" colour="danger">{fault}</Text>}
+                {!!fault && !isOpen && (
+                  <Text variant="small" colour="danger">
+                    {fault}
+                  </Text>
+                )}
               </Stack>
-              <Text variant="small" colour="muted">{units}</Text>
+              <Text variant="small" colour="muted">
+                {units}
+              </Text>
               <Icon icon={isOpen ? ChevronUp : ChevronDown} size={20} />
             </Tappable>
-            {isOpen && <FieldList fields={spec.fields} draft={draft} values={entry} prefix={`${path}.${at}.`} />}
+            {isOpen && (
+              <FieldList
+                fields={spec.fields}
+                draft={draft}
+                values={entry}
+                prefix={`${path}.${at}.`}
+              />
+            )}
             {isOpen && entries.length > 1 && (
-              <Button variant="text" compact label={`${common('remove')}: ${title}`} onPress={() => replace(entries.filter(other => other !== entry), -1)} />
+              <Button
+                variant="text"
+                compact
+                label={`${common('remove')}: ${title}`}
+                onPress={() =>
+                  replace(
+                    entries.filter(other => other !== entry),
+                    -1,
+                  )
+                }
+              />
             )}
           </Stack>
         );
       })}
-      <Button variant="text" compact icon={Plus} label={t(`groups.${name}.add`)} onPress={() => replace([...entries, spec.blank?.(entries.at(-1)) ?? {}], entries.length)} />
+      <Button
+        variant="text"
+        compact
+        icon={Plus}
+        label={t(`groups.${name}.add`)}
+        onPress={() => replace([...entries, spec.blank?.(entries.at(-1)) ?? {}], entries.length)}
+      />
     </FieldFrame>
   );
 }
@@ -98,7 +160,12 @@ interface FieldListProps {
   prefix?: string;
 }
 
-export function FieldList({ fields = [], draft, values, prefix = '' }: FieldListProps): ReactElement[] {
+export function FieldList({
+  fields = [],
+  draft,
+  values,
+  prefix = '',
+}: FieldListProps): ReactElement[] {
   const t = useStaffText();
   return fields
     .filter(({ shown }) => shown?.(values) ?? true)
@@ -107,15 +174,32 @@ export function FieldList({ fields = [], draft, values, prefix = '' }: FieldList
       const path = prefix + key;
       const Input = INPUTS[spec.type] ?? TypedInput;
       const label = t(`fields.${name}`);
-      const frame = { label: spec.nullable ? t('optional', { label }) : label, hint: wordIfAny(`hints.${name}`), error: faultWithin(draft.faults, path) };
-      const value = key.split('.').reduce<unknown>((holder, part) => (holder as Values | undefined)?.[part], values);
-      return <Input key={path} {...{ spec, path, value, frame, draft }} onChange={next => draft.change(path, next)} />;
+      const frame = {
+        label: spec.nullable ? t('optional', { label }) : label,
+        hint: wordIfAny(`hints.${name}`),
+        error: faultWithin(draft.faults, path),
+      };
+      const value = key
+        .split('.')
+        .reduce<unknown>((holder, part) => (holder as Values | undefined)?.[part], values);
+      return (
+        <Input
+          key={path}
+          {...{ spec, path, value, frame, draft }}
+          onChange={next => draft.change(path, next)}
+        />
+      );
     });
 }
 
 const styles = StyleSheet.create({
   heading: { marginTop: space[16] },
-  entry: { borderWidth: 1, borderColor: colours.divider, borderRadius: radius.tile, paddingHorizontal: space[12] },
+  entry: {
+    borderWidth: 1,
+    borderColor: colours.divider,
+    borderRadius: radius.tile,
+    paddingHorizontal: space[12],
+  },
   open: { paddingBottom: space[12], borderColor: colours.inactive },
   summary: { flexDirection: 'row', alignItems: 'center', gap: space[8], minHeight: sizes.field },
 });

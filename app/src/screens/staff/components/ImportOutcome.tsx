@@ -3,7 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { Banner, Button, MenuRow, Stack, Text } from '../../../components/design-system';
 import { useStaffText } from '../../../translations/staff';
 
-function Findings({ title, findings }: { title: string; findings: ImportFinding[] }): ReactElement | null {
+function Findings({
+  title,
+  findings,
+}: {
+  title: string;
+  findings: ImportFinding[];
+}): ReactElement | null {
   const t = useStaffText();
   const [count, setCount] = useState(STAFF_PAGE_SIZE);
   if (findings.length === 0) return null;
@@ -14,15 +20,31 @@ function Findings({ title, findings }: { title: string; findings: ImportFinding[
         const place = [row ? t('import.row', { row }) : t('import.wholeFile'), column];
         return <MenuRow key={at} label={place.filter(Boolean).join(' · ')} detail={message} />;
       })}
-      {findings.length > count && <Button variant="text" label={t('showMore')} onPress={() => setCount(count * 2)} />}
+      {findings.length > count && (
+        <Button variant="text" label={t('showMore')} onPress={() => setCount(count * 2)} />
+      )}
     </Stack>
   );
 }
 
-export function ImportSummary({ report, dryRun }: { report: ImportReport; dryRun: boolean }): ReactElement {
+export function ImportSummary({
+  report,
+  dryRun,
+}: {
+  report: ImportReport;
+  dryRun: boolean;
+}): ReactElement {
   const t = useStaffText();
-  if (report.errors.length > 0) return <Banner tone="error" title={t('import.refused')} message={t('import.fix')} />;
-  return <Banner tone={dryRun ? 'info' : 'good'} title={t(dryRun ? 'import.ready' : 'import.done')} message={t('import.counts', { replace: report })} testID="import-banner-counts" />;
+  if (report.errors.length > 0)
+    return <Banner tone="error" title={t('import.refused')} message={t('import.fix')} />;
+  return (
+    <Banner
+      tone={dryRun ? 'info' : 'good'}
+      title={t(dryRun ? 'import.ready' : 'import.done')}
+      message={t('import.counts', { replace: report })}
+      testID="import-banner-counts"
+    />
+  );
 }
 
 export function ImportFindings({ report }: { report: ImportReport }): ReactElement {

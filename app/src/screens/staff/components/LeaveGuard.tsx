@@ -1,4 +1,9 @@
-import { useIsFocused, useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ConfirmDialog } from '../../../components/design-system';
 import { goBack } from '../../../navigation/go';
@@ -21,6 +26,14 @@ export function LeaveGuard({ active }: { active: boolean }): ReactElement {
     else goBack();
   }, [leaving, asked, navigation]);
   return (
-    <ConfirmDialog danger visible={!!asked && !leaving} title={t('leave.title')} message={t('leave.message')} confirmLabel={t('leave.confirm')} onConfirm={() => setLeaving(true)} onClose={() => setAsked(undefined)} />
+    <ConfirmDialog
+      danger
+      visible={!!asked && !leaving}
+      title={t('leave.title')}
+      message={t('leave.message')}
+      confirmLabel={t('leave.confirm')}
+      onConfirm={() => setLeaving(true)}
+      onClose={() => setAsked(undefined)}
+    />
   );
 }

@@ -1,7 +1,14 @@
 import { isRemovable, type RecordKind, type RemovableKind, type SavedRecord } from '@shop/contract';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Banner, Button, ConfirmDialog, OfflineBanner, showProblem, showSnackbar } from '../../../components/design-system';
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  OfflineBanner,
+  showProblem,
+  showSnackbar,
+} from '../../../components/design-system';
 import { Screen } from '../../../components/layout';
 import { describeProblem } from '../../../i18n/describe-problem';
 import { goBack, goInstead, stackRoutes } from '../../../navigation/go';
@@ -16,19 +23,46 @@ import { FieldList } from './FieldList';
 import { LeaveGuard } from './LeaveGuard';
 import { Preview } from './Preview';
 
-function RemoveButton({ kind, id, onRemoved }: { kind: RemovableKind; id: string; onRemoved(): void }): ReactElement {
+function RemoveButton({
+  kind,
+  id,
+  onRemoved,
+}: {
+  kind: RemovableKind;
+  id: string;
+  onRemoved(): void;
+}): ReactElement {
   const t = useStaffText();
   const label = useCommonText()('remove');
   const [asking, setAsking] = useState(false);
-  const removal = useMutation({ mutationFn: () => removeRecord(kind, id), onSuccess: onRemoved, onError: error => showProblem(error) });
+  const removal = useMutation({
+    mutationFn: () => removeRecord(kind, id),
+    onSuccess: onRemoved,
+    onError: error => showProblem(error),
+  });
   const confirm = (): void => {
     setAsking(false);
     removal.mutate();
   };
   return (
     <>
-      <Button variant="outlined" compact label={label} busy={removal.isPending} onPress={() => setAsking(true)} testID="staff-button-remove" />
-      <ConfirmDialog danger visible={asking} title={t('removeTitle')} message={t(`kinds.${kind}.removal`)} confirmLabel={label} onConfirm={confirm} onClose={() => setAsking(false)} />
+      <Button
+        variant="outlined"
+        compact
+        label={label}
+        busy={removal.isPending}
+        onPress={() => setAsking(true)}
+        testID="staff-button-remove"
+      />
+      <ConfirmDialog
+        danger
+        visible={asking}
+        title={t('removeTitle')}
+        message={t(`kinds.${kind}.removal`)}
+        confirmLabel={label}
+        onConfirm={confirm}
+        onClose={() => setAsking(false)}
+      />
     </>
   );
 }
@@ -51,7 +85,9 @@ export function RecordEditor({ kind, title, record, reload }: RecordEditorProps)
   const [isRemoved, setRemoved] = useState(false);
   // The shop keeps a product without a price off sale, whatever its form said.
   const keptAsDraft = saving.data?.status === 'draft' && saving.variables?.status === 'live';
-  const outcome = isRemoved ? t('removed') : saving.isSuccess && t(keptAsDraft ? 'keptAsDraft' : 'saved');
+  const outcome = isRemoved
+    ? t('removed')
+    : saving.isSuccess && t(keptAsDraft ? 'keptAsDraft' : 'saved');
   useEffect(() => {
     if (!outcome) return;
     showSnackbar(outcome);
@@ -60,21 +96,45 @@ export function RecordEditor({ kind, title, record, reload }: RecordEditorProps)
     else goInstead('StaffList', { kind });
   }, [outcome, kind]);
 
-  const faulty = fields.filter(({ name, path = name }) => faultWithin(draft.faults, path)).map(({ name }) => t(`fields.${name}`));
-  const failure = saving.error && !(hasProblem(saving.error, 'invalid_request') && saving.error.fields.length > 0) && describeProblem(saving.error);
-  const message = faulty.length > 0 ? t('check', { fields: faulty.join(', ') }) : failure || Object.values(draft.faults)[0];
-  const action = hasProblem(saving.error, 'stale_version') ? { label: t('reload'), onPress: reload } : undefined;
+  const faulty = fields
+    .filter(({ name, path = name }) => faultWithin(draft.faults, path))
+    .map(({ name }) => t(`fields.${name}`));
+  const failure =
+    saving.error &&
+    !(hasProblem(saving.error, 'invalid_request') && saving.error.fields.length > 0) &&
+    describeProblem(saving.error);
+  const message =
+    faulty.length > 0
+      ? t('check', { fields: faulty.join(', ') })
+      : failure || Object.values(draft.faults)[0];
+  const action = hasProblem(saving.error, 'stale_version')
+    ? { label: t('reload'), onPress: reload }
+    : undefined;
   const footer = (
     <>
-      {!!message && <Banner tone="error" message={message} action={action} testID="staff-banner-problem" />}
-      <Button label={common('save')} busy={saving.isPending || isUploading} onPress={submit} testID="staff-button-save" />
+      {!!message && (
+        <Banner tone="error" message={message} action={action} testID="staff-banner-problem" />
+      )}
+      <Button
+        label={common('save')}
+        busy={saving.isPending || isUploading}
+        onPress={submit}
+        testID="staff-button-save"
+      />
     </>
   );
   return (
-    <Screen title={title} width="form" footer={footer} right={previewed && <Preview values={draft.values} />}>
+    <Screen
+      title={title}
+      width="form"
+      footer={footer}
+      right={previewed && <Preview values={draft.values} />}
+    >
       <OfflineBanner />
       <FieldList fields={fields} draft={draft} values={draft.values} />
-      {record && isRemovable(kind) && <RemoveButton kind={kind} id={record.id} onRemoved={() => setRemoved(true)} />}
+      {record && isRemovable(kind) && (
+        <RemoveButton kind={kind} id={record.id} onRemoved={() => setRemoved(true)} />
+      )}
       <LeaveGuard active={isChanged && !outcome} />
     </Screen>
   );

@@ -24,12 +24,34 @@ export function RecordSearch({ kind, children }: RecordSearchProps): ReactElemen
   }, [text]);
   const query = useRows(kind, q);
   const more = query.hasNextPage ? (
-    <Button variant="text" label={t('showMore')} busy={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+    <Button
+      variant="text"
+      label={t('showMore')}
+      busy={query.isFetchingNextPage}
+      onPress={() => void query.fetchNextPage()}
+    />
   ) : null;
-  const empty = <Notice icon={Search} title={t(q ? 'list.noMatch' : 'list.empty')} message={t(q ? 'list.noMatchHint' : 'list.emptyHint')} />;
+  const empty = (
+    <Notice
+      icon={Search}
+      title={t(q ? 'list.noMatch' : 'list.empty')}
+      message={t(q ? 'list.noMatchHint' : 'list.emptyHint')}
+    />
+  );
   return (
     <>
-      <Field hideLabel icon={Search} label={t('list.search')} placeholder={t('list.search')} value={text} onChangeText={setText} maxLength={100} autoCapitalize="none" autoCorrect={false} testID="staff-field-search" />
+      <Field
+        hideLabel
+        icon={Search}
+        label={t('list.search')}
+        placeholder={t('list.search')}
+        value={text}
+        onChangeText={setText}
+        maxLength={100}
+        autoCapitalize="none"
+        autoCorrect={false}
+        testID="staff-field-search"
+      />
       <QueryView query={query} isEmpty={rows => rows.length === 0} empty={empty}>
         {rows => children(rows, more)}
       </QueryView>

@@ -9,7 +9,13 @@ import { useCommonText } from '../../../translations/common';
 import { useStaffText } from '../../../translations/staff';
 
 /** Explains a link that the server would refuse anyway. */
-export function RoleGate({ roles, children }: { roles: readonly StaffRole[]; children: ReactNode }): ReactNode {
+export function RoleGate({
+  roles,
+  children,
+}: {
+  roles: readonly StaffRole[];
+  children: ReactNode;
+}): ReactNode {
   const t = useStaffText();
   const common = useCommonText();
   const { member, requireMember } = useSession();

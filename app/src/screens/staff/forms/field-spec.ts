@@ -4,12 +4,35 @@ import type { StaffWords } from '../../../translations/staff';
 export type Values = Record<string, unknown>;
 export type FieldName = keyof StaffWords['fields'];
 
-export type TypedKind = 'line' | 'prose' | 'email' | 'count' | 'money' | 'percent' | 'coordinate' | 'start' | 'end' | 'words' | 'trail';
+export type TypedKind =
+  | 'line'
+  | 'prose'
+  | 'email'
+  | 'count'
+  | 'money'
+  | 'percent'
+  | 'coordinate'
+  | 'start'
+  | 'end'
+  | 'words'
+  | 'trail';
 
 export interface FieldSpec {
   /** Its key in the wording and, unless `path` is given, in the values. */
   name: FieldName;
-  type: TypedKind | 'heading' | 'switch' | 'choice' | 'choices' | 'picture' | 'pictures' | 'record' | 'records' | 'stock' | 'section' | 'group';
+  type:
+    | TypedKind
+    | 'heading'
+    | 'switch'
+    | 'choice'
+    | 'choices'
+    | 'picture'
+    | 'pictures'
+    | 'record'
+    | 'records'
+    | 'stock'
+    | 'section'
+    | 'group';
   path?: string;
   /** May be left empty, which is sent as null. */
   nullable?: boolean;
@@ -33,7 +56,11 @@ export interface RecordForm {
   previewed?: boolean;
 }
 
-export function field(name: FieldName, type: FieldSpec['type'] = 'line', more?: Partial<FieldSpec>): FieldSpec {
+export function field(
+  name: FieldName,
+  type: FieldSpec['type'] = 'line',
+  more?: Partial<FieldSpec>,
+): FieldSpec {
   return { name, type, ...more };
 }
 

@@ -1,5 +1,15 @@
 import {
-  COLOUR_FAMILY_IDS, DROP_ACCESS, EVENT_KINDS, INTEREST_KINDS, LANGUAGES, REWARD_KINDS, SIZE_SYSTEMS, slugOf, STAFF_ROLES, STORY_KINDS, type RecordKind,
+  COLOUR_FAMILY_IDS,
+  DROP_ACCESS,
+  EVENT_KINDS,
+  INTEREST_KINDS,
+  LANGUAGES,
+  REWARD_KINDS,
+  SIZE_SYSTEMS,
+  slugOf,
+  STAFF_ROLES,
+  STORY_KINDS,
+  type RecordKind,
 } from '@shop/contract';
 import { field, NULLABLE, type RecordForm, type Values } from './field-spec';
 import { productForm } from './product-form';
@@ -17,7 +27,16 @@ const isAssociate = ({ roles }: Values): boolean => (roles as string[]).includes
 export const FORMS: Record<RecordKind, RecordForm> = {
   products: productForm,
   collections: {
-    fields: [title, field('season'), startsAt, field('endsAt', 'end'), field('heroPath', 'picture'), field('copy', 'prose'), field('slug'), productIds],
+    fields: [
+      title,
+      field('season'),
+      startsAt,
+      field('endsAt', 'end'),
+      field('heroPath', 'picture'),
+      field('copy', 'prose'),
+      field('slug'),
+      productIds,
+    ],
     blank: ({ now }) => ({ startsAt: now, productIds: [] }),
     complete: values => ({ ...values, slug: values.slug || slugOf(String(values.title ?? '')) }),
     previewed: true,
@@ -52,12 +71,21 @@ export const FORMS: Record<RecordKind, RecordForm> = {
     blank: ({ now }) => ({ validFrom: now, minSubtotalMinor: 0 }),
   },
   rewards: {
-    fields: [title, field('kind', 'choice', { options: REWARD_KINDS }), field('costPoints', 'count'), field('valueMinor', 'money', { shown: isVoucher }), field('summary', 'prose', { path: 'description' })],
+    fields: [
+      title,
+      field('kind', 'choice', { options: REWARD_KINDS }),
+      field('costPoints', 'count'),
+      field('valueMinor', 'money', { shown: isVoucher }),
+      field('summary', 'prose', { path: 'description' }),
+    ],
     blank: () => ({ kind: 'voucher', description: '' }),
     complete: values => (isVoucher(values) ? values : { ...values, valueMinor: null }),
   },
   colours: {
-    fields: [field('colour', 'line', { path: 'name' }), field('family', 'choice', { options: COLOUR_FAMILY_IDS })],
+    fields: [
+      field('colour', 'line', { path: 'name' }),
+      field('family', 'choice', { options: COLOUR_FAMILY_IDS }),
+    ],
     blank: () => ({}),
   },
   stories: {
@@ -72,15 +100,38 @@ export const FORMS: Record<RecordKind, RecordForm> = {
       field('interestIds', 'records', { of: 'interests' }),
       productIds,
     ],
-    blank: ({ now }) => ({ status: 'draft', publishedAt: now, summary: '', body: '', mediaPaths: [], interestIds: [], productIds: [] }),
+    blank: ({ now }) => ({
+      status: 'draft',
+      publishedAt: now,
+      summary: '',
+      body: '',
+      mediaPaths: [],
+      interestIds: [],
+      productIds: [],
+    }),
     previewed: true,
   },
   events: {
-    fields: [title, field('kind', 'choice', { options: EVENT_KINDS }), startsAt, field('endsAt', 'end'), field('capacity', 'count'), field('city'), field('venue'), ...position, field('imagePath', 'picture'), field('description', 'prose')],
+    fields: [
+      title,
+      field('kind', 'choice', { options: EVENT_KINDS }),
+      startsAt,
+      field('endsAt', 'end'),
+      field('capacity', 'count'),
+      field('city'),
+      field('venue'),
+      ...position,
+      field('imagePath', 'picture'),
+      field('description', 'prose'),
+    ],
     blank: () => ({ description: '', imagePath: null }),
   },
   interests: {
-    fields: [field('name'), field('kind', 'choice', { options: INTEREST_KINDS }), field('sportTag', 'line', NULLABLE)],
+    fields: [
+      field('name'),
+      field('kind', 'choice', { options: INTEREST_KINDS }),
+      field('sportTag', 'line', NULLABLE),
+    ],
     blank: () => ({ kind: 'sport', sportTag: null }),
   },
   team: {
@@ -94,7 +145,14 @@ export const FORMS: Record<RecordKind, RecordForm> = {
     complete: values => (isAssociate(values) ? values : { ...values, storeId: null }),
   },
   stores: {
-    fields: [field('name'), field('address'), field('city'), ...position, field('hours'), field('open', 'switch')],
+    fields: [
+      field('name'),
+      field('address'),
+      field('city'),
+      ...position,
+      field('hours'),
+      field('open', 'switch'),
+    ],
     blank: () => ({ open: true }),
   },
   regions: {

@@ -1,4 +1,11 @@
-import { AGE_BANDS, COLOUR_FAMILY_IDS, DEFAULT_MAX_PER_ORDER, GENDERS, PRODUCT_STATUSES, slugOf } from '@shop/contract';
+import {
+  AGE_BANDS,
+  COLOUR_FAMILY_IDS,
+  DEFAULT_MAX_PER_ORDER,
+  GENDERS,
+  PRODUCT_STATUSES,
+  slugOf,
+} from '@shop/contract';
 import { field, NULLABLE, type RecordForm, type Values } from './field-spec';
 
 const blankVariant = (): Values => ({ size: '', stock: {}, maxPerOrder: DEFAULT_MAX_PER_ORDER });
@@ -6,7 +13,11 @@ const blankVariant = (): Values => ({ size: '', stock: {}, maxPerOrder: DEFAULT_
 /** A further colourway starts with the sizes of the one before it. */
 function blankColourway(last?: Values): Values {
   const sizes = (last?.variants ?? [{ size: '' }]) as Values[];
-  return { name: '', imagePaths: [], variants: sizes.map(({ size }) => ({ ...blankVariant(), size })) };
+  return {
+    name: '',
+    imagePaths: [],
+    variants: sizes.map(({ size }) => ({ ...blankVariant(), size })),
+  };
 }
 
 const variantFields = [
@@ -30,7 +41,11 @@ export const productForm: RecordForm = {
     field('title'),
     field('priceMinor', 'money'),
     field('reduction', 'section', {
-      fields: [field('reducedPrice', 'money', { path: 'priceMinor' }), field('startsAt', 'start'), field('endsAt', 'end')],
+      fields: [
+        field('reducedPrice', 'money', { path: 'priceMinor' }),
+        field('startsAt', 'start'),
+        field('endsAt', 'end'),
+      ],
     }),
     field('status', 'choice', { options: PRODUCT_STATUSES }),
     field('liveAt', 'start', NULLABLE),
@@ -44,7 +59,9 @@ export const productForm: RecordForm = {
     field('interestIds', 'records', { of: 'interests' }),
     field('handle'),
     field('details', 'heading'),
-    ...(['description', 'materials', 'fit', 'manufacturer', 'safety'] as const).map(name => field(name, 'prose')),
+    ...(['description', 'materials', 'fit', 'manufacturer', 'safety'] as const).map(name =>
+      field(name, 'prose'),
+    ),
   ],
   blank: () => ({ status: 'draft', gender: 'unisex', colourways: [blankColourway()] }),
   complete: values => ({ ...values, handle: values.handle || slugOf(String(values.title ?? '')) }),

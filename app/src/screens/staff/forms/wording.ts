@@ -9,10 +9,18 @@ export function wordIfAny(key: string, otherwise = ''): string {
 }
 
 export function optionLabel(value: string): string {
-  return COLOUR_FAMILIES[value as ColourFamily]?.[i18n.language as Language] ?? wordIfAny(`options.${value}`, value);
+  return (
+    COLOUR_FAMILIES[value as ColourFamily]?.[i18n.language as Language] ??
+    wordIfAny(`options.${value}`, value)
+  );
 }
 
-export function rowDetail({ tags, detail, startsAt, amountMinor }: StaffRow, format: Formats): string {
+export function rowDetail(
+  { tags, detail, startsAt, amountMinor }: StaffRow,
+  format: Formats,
+): string {
   const when = startsAt && `${format.date(startsAt)}, ${format.time(startsAt)}`;
-  return [...tags.map(optionLabel), amountMinor !== null && format.money(amountMinor), detail, when].filter(Boolean).join(' · ');
+  return [...tags.map(optionLabel), amountMinor !== null && format.money(amountMinor), detail, when]
+    .filter(Boolean)
+    .join(' · ');
 }

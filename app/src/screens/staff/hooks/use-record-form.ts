@@ -33,7 +33,9 @@ function withValue(holder: unknown, [key, ...rest]: string[], value: unknown): u
 export function useRecordForm(kind: RecordKind, record: SavedRecord | null): RecordFormState {
   const form = FORMS[kind];
   const region = useStaffRegion();
-  const [opened] = useState<Values>(() => record ?? form.blank({ now: new Date(serverNow()).toISOString(), region }));
+  const [opened] = useState<Values>(
+    () => record ?? form.blank({ now: new Date(serverNow()).toISOString(), region }),
+  );
   const [values, setValues] = useState(opened);
   const [faults, setFaults] = useState<Faults>({});
   const saving = useMutation({
@@ -43,7 +45,9 @@ export function useRecordForm(kind: RecordKind, record: SavedRecord | null): Rec
 
   function change(path: string, value: unknown): void {
     setValues(current => withValue(current, path.split('.'), value) as Values);
-    setFaults(current => Object.fromEntries(Object.entries(current).filter(([at]) => !isWithin(at, path))));
+    setFaults(current =>
+      Object.fromEntries(Object.entries(current).filter(([at]) => !isWithin(at, path))),
+    );
   }
 
   function submit(): void {

@@ -6,11 +6,17 @@ import { countsOf, useCatalogue } from './shopping';
 
 const shopping = useCatalogue();
 
-const [SIZES, COLOURS, SPORTS] = [['S', 'M', 'L'], ['red', 'blue', 'black'], ['running', 'yoga', 'golf']];
+const [SIZES, COLOURS, SPORTS] = [
+  ['S', 'M', 'L'],
+  ['red', 'blue', 'black'],
+  ['running', 'yoga', 'golf'],
+];
 const price = fc.constantFrom(1000, 2000, 3000, 4000);
 const some = values => fc.subarray(values, { minLength: 1 });
 const maybe = (arbitrary, freq = 2) => fc.option(arbitrary, { nil: undefined, freq });
-const day = fc.integer({ min: -4, max: 2 }).map(days => new Date(Date.UTC(2027, 2, 1 + days)).toISOString());
+const day = fc
+  .integer({ min: -4, max: 2 })
+  .map(days => new Date(Date.UTC(2027, 2, 1 + days)).toISOString());
 const listOf = arbitrary => fc.array(arbitrary, { minLength: 1, maxLength: 3 });
 
 const variant = fc.record({
@@ -24,7 +30,10 @@ const product = fc.record({
   category: fc.constantFrom(['Clothing', 'Tops'], ['Clothing', 'Shorts'], ['Gear']),
   sportTags: fc.subarray(SPORTS),
   priceMinor: price,
-  reduction: fc.option(day.map(startsAt => ({ priceMinor: 800, startsAt, endsAt: '2027-03-04T00:00:00Z' })), { freq: 2 }),
+  reduction: fc.option(
+    day.map(startsAt => ({ priceMinor: 800, startsAt, endsAt: '2027-03-04T00:00:00Z' })),
+    { freq: 2 },
+  ),
   status: fc.constantFrom('live', 'live', 'live', 'live', 'live', 'draft'),
   liveAt: day,
   colourways: listOf(fc.record({ name: fc.constantFrom(...COLOURS), variants: listOf(variant) })),
@@ -47,7 +56,8 @@ const query = fc.record(
 /** One row for each variant on offer that passes the filters, with no help from the index. */
 function offers(filters) {
   const now = shopping.t.clock.now();
-  const passes = (name, condition) => (filters[name] === undefined ? sql`true` : condition(filters[name]));
+  const passes = (name, condition) =>
+    filters[name] === undefined ? sql`true` : condition(filters[name]);
   return sql`(
     select * from (
       select *, min(price) over (partition by id) as lowest from (
@@ -89,34 +99,57 @@ async function bySql(filters) {
     group by id, lowest, buyable, "liveAt" order by buyable desc, ${sql.raw(ORDERS[filters.sort])}, id`);
   const facets = {};
   for (const [name, values] of Object.entries(VALUES)) {
-    facets[name] = countsOf(await run(sql`
+    facets[name] = countsOf(
+      await run(sql`
       select value, count(distinct id) from ${offers({ ...filters, [name]: undefined })}, unnest(${sql.raw(values)}) as value
-      where value is not null group by value`));
+      where value is not null group by value`),
+    );
   }
-  return { items: items.map(({ id, priceMinor }) => [id, priceMinor]), total: items.length, reducedCount: items.filter(item => item.reduced).length, facets };
+  return {
+    items: items.map(({ id, priceMinor }) => [id, priceMinor]),
+    total: items.length,
+    reducedCount: items.filter(item => item.reduced).length,
+    facets,
+  };
 }
 
 async function byIndex(filters) {
   const given = JSON.parse(JSON.stringify(filters));
   const { items, total, reducedCount, facets, ...first } = await shopping.list(given);
-  for (let cursor = first.nextCursor; cursor; ) {
+  for (let cursor = first.nextCursor; cursor;) {
     const page = await shopping.list({ ...given, cursor });
     items.push(...page.items);
     cursor = page.nextCursor;
   }
-  const counted = Object.keys(VALUES).map(name => [name, countsOf(facets[name].filter(({ count }) => count))]);
-  return { items: items.map(({ id, priceMinor }) => [id, priceMinor]), total, reducedCount, facets: Object.fromEntries(counted) };
+  const counted = Object.keys(VALUES).map(name => [
+    name,
+    countsOf(facets[name].filter(({ count }) => count)),
+  ]);
+  return {
+    items: items.map(({ id, priceMinor }) => [id, priceMinor]),
+    total,
+    reducedCount,
+    facets: Object.fromEntries(counted),
+  };
 }
 
 test('the index agrees with plain SQL on items, order and counts, through edits, sales and time', async () => {
   for (const seed of [1, 2, 3]) {
     const products = fc.sample(product, { seed, numRuns: 90 - seed * 15 });
-    await saveAll(shopping.t, products.map((details, at) => productInput({ ...details, handle: `p${at}` })), { stock: 'all' });
+    await saveAll(
+      shopping.t,
+      products.map((details, at) => productInput({ ...details, handle: `p${at}` })),
+      { stock: 'all' },
+    );
     await shopping.list();
     await sql`update stock set reserved = "onHand" where "variantId" in (
-      select v.id from variants v join products p on p.id = "productId" where handle like ${`%${seed}`})`.execute(shopping.t.shop.db);
+      select v.id from variants v join products p on p.id = "productId" where handle like ${`%${seed}`})`.execute(
+      shopping.t.shop.db,
+    );
     shopping.t.clock.advance({ days: 1 });
-    const agrees = async filters => { expect(await byIndex(filters)).toEqual(await bySql(filters)); };
+    const agrees = async filters => {
+      expect(await byIndex(filters)).toEqual(await bySql(filters));
+    };
     await agrees({ sort: 'price-desc' });
     await fc.assert(fc.asyncProperty(query, agrees), { seed, numRuns: 30 });
   }

@@ -41,20 +41,25 @@ test('a sale is noted only when it takes the last unit, and old notes are forgot
 
 test('stock in a closed store does not count', async () => {
   await add({ stock: { 'gb-soho': 1 } });
-  const setOpen = open => shopping.t.shop.db.updateTable('stores').set({ open }).where('id', '=', 'gb-soho').execute();
+  const setOpen = open =>
+    shopping.t.shop.db.updateTable('stores').set({ open }).where('id', '=', 'gb-soho').execute();
   expect((await list({ size: 'M' })).total).toBe(1);
   await setOpen(false);
   expect((await list({ size: 'M' })).total).toBe(0);
   await setOpen(true);
 });
 
-test.runIf(process.env.TEST_DATABASE_URL)('a change that commits after a later one is not missed', async () => {
-  const [slow, quick] = [await add(), await add()];
-  const rename = (db, { id }) => sql`update products set title = 'Renamed' where id = ${id}`.execute(db);
-  const trx = await shopping.t.shop.db.startTransaction().execute();
-  await rename(trx, slow);
-  await rename(shopping.t.shop.db, quick);
-  expect((await list({ q: 'renamed' })).total).toBe(1);
-  await trx.commit().execute();
-  expect((await list({ q: 'renamed' })).total).toBe(2);
-});
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'a change that commits after a later one is not missed',
+  async () => {
+    const [slow, quick] = [await add(), await add()];
+    const rename = (db, { id }) =>
+      sql`update products set title = 'Renamed' where id = ${id}`.execute(db);
+    const trx = await shopping.t.shop.db.startTransaction().execute();
+    await rename(trx, slow);
+    await rename(shopping.t.shop.db, quick);
+    expect((await list({ q: 'renamed' })).total).toBe(1);
+    await trx.commit().execute();
+    expect((await list({ q: 'renamed' })).total).toBe(2);
+  },
+);

@@ -9,7 +9,12 @@ const { add, list, titles, page } = shopping;
 const get = (key, params, query = { region: 'GB' }) => shopping.t.anyone.ok(key, { params, query });
 const collect = (products, terms) =>
   saveCollection(shopping.t.shop.db, 'GB', {
-    slug: 'spring', title: 'First Light', productIds: products.map(({ id }) => id), startsAt: NOW, endsAt: '2027-04-01T00:00:00Z', ...terms,
+    slug: 'spring',
+    title: 'First Light',
+    productIds: products.map(({ id }) => id),
+    startsAt: NOW,
+    endsAt: '2027-04-01T00:00:00Z',
+    ...terms,
   });
 
 test('a Berlin launch at 10:00 appears nowhere at 07:59:59Z and everywhere at 08:00:00Z', async () => {
@@ -28,14 +33,28 @@ test('a Berlin launch at 10:00 appears nowhere at 07:59:59Z and everywhere at 08
   expect(await sightings()).toEqual([0, 0, 0, 0, 0, 404]);
   clock.set('2027-03-28T08:00:00Z');
   expect(await sightings()).toEqual([1, 1, 1, 1, 1, 200]);
-  expect((await anyone.send('GET /products/:id', { params: { id }, query: { region: 'GB' } })).status).toBe(404);
+  expect(
+    (await anyone.send('GET /products/:id', { params: { id }, query: { region: 'GB' } })).status,
+  ).toBe(404);
 });
 
 test('a product page has its sizes in order, unreserved stock by location and its legal text', async () => {
-  const details = { materials: 'Wool', fit: 'Roomy', manufacturer: 'Maker Ltd', safety: 'Keep from fire' };
+  const details = {
+    materials: 'Wool',
+    fit: 'Roomy',
+    manufacturer: 'Maker Ltd',
+    safety: 'Keep from fire',
+  };
   const stock = { warehouse: 3, 'gb-soho': 2 };
-  const product = await add({ ...details, colourways: [colourway('Red', { size: 'L', stock: {} }, { size: 'S', stock })] });
-  await shopping.t.shop.db.updateTable('stock').set({ reserved: 2 }).where('locationId', '=', 'warehouse').execute();
+  const product = await add({
+    ...details,
+    colourways: [colourway('Red', { size: 'L', stock: {} }, { size: 'S', stock })],
+  });
+  await shopping.t.shop.db
+    .updateTable('stock')
+    .set({ reserved: 2 })
+    .where('locationId', '=', 'warehouse')
+    .execute();
   expect(await page(product)).toMatchObject({
     ...details,
     currency: 'GBP',
@@ -47,8 +66,13 @@ test('a product page has its sizes in order, unreserved stock by location and it
 });
 
 test('a collection keeps its order, shows from its start until its end, and leaves its products on sale', async () => {
-  const [a, b] = [await add({ title: 'A', gender: 'men' }), await add({ title: 'B', gender: 'kids' })];
-  const id = await collect([b, await add({ status: 'draft' }), a], { startsAt: '2027-03-02T00:00:00Z' });
+  const [a, b] = [
+    await add({ title: 'A', gender: 'men' }),
+    await add({ title: 'B', gender: 'kids' }),
+  ];
+  const id = await collect([b, await add({ status: 'draft' }), a], {
+    startsAt: '2027-03-02T00:00:00Z',
+  });
   const seen = async () => [
     (await get('GET /collections/:id', { id: 'spring' })).state,
     (await get('GET /collections')).items.length,
@@ -57,7 +81,10 @@ test('a collection keeps its order, shows from its start until its end, and leav
   expect(await seen()).toEqual(['upcoming', 0, []]);
   shopping.t.clock.set('2027-03-02T00:00:00Z');
   expect(await seen()).toEqual(['live', 1, ['B', 'A']]);
-  expect(await get('GET /collections/:id', { id })).toMatchObject({ productCount: 2, genders: [{ value: 'men' }, { value: 'kids' }] });
+  expect(await get('GET /collections/:id', { id })).toMatchObject({
+    productCount: 2,
+    genders: [{ value: 'men' }, { value: 'kids' }],
+  });
   shopping.t.clock.set('2027-04-01T00:00:00Z');
   expect(await seen()).toEqual(['ended', 0, []]);
   expect(await titles()).toHaveLength(2);
@@ -66,7 +93,11 @@ test('a collection keeps its order, shows from its start until its end, and leav
 test("a card's drop starts on time and ends with its collection, wherever that end is moved", async () => {
   const product = await add();
   const collectionId = await collect([product]);
-  await saveDrop(shopping.t.shop.db, 'GB', { productId: product.id, collectionId, startsAt: '2027-03-02T00:00:00Z' });
+  await saveDrop(shopping.t.shop.db, 'GB', {
+    productId: product.id,
+    collectionId,
+    startsAt: '2027-03-02T00:00:00Z',
+  });
   const state = async () => (await list()).items[0].drop.state;
   expect(await state()).toBe('upcoming');
   shopping.t.clock.set('2027-03-05T00:00:00Z');
@@ -83,10 +114,16 @@ test("a range's landing page and a product's related ones keep to its people", a
   expect(await get('GET /ranges/:gender', { gender: 'women' })).toMatchObject({
     total: 3,
     collections: [{ slug: 'spring' }],
-    categories: [{ value: 'shoes', count: 2 }, { value: 'tops', count: 1 }],
+    categories: [
+      { value: 'shoes', count: 2 },
+      { value: 'tops', count: 1 },
+    ],
     sports: [{ label: 'Running', count: 2 }],
   });
-  expect(await get('GET /ranges/:gender', { gender: 'kids' })).toMatchObject({ collections: [], newIn: [] });
+  expect(await get('GET /ranges/:gender', { gender: 'kids' })).toMatchObject({
+    collections: [],
+    newIn: [],
+  });
   expect(await get('GET /products/:id/related', { id: racer.id })).toMatchObject({
     collection: { items: [{ id: tee.id }] },
     similar: [{ id: trainer.id }],

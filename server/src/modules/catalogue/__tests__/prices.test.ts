@@ -8,7 +8,8 @@ const { add, list, page } = shopping;
 
 const price = terms => add({ handle: 'jacket', priceMinor: 10_000, ...terms });
 const wait = days => shopping.t.clock.advance({ days });
-const shown = async () => (await list()).items.map(card => [card.priceMinor, card.priorPriceMinor])[0];
+const shown = async () =>
+  (await list()).items.map(card => [card.priceMinor, card.priorPriceMinor])[0];
 const reduction = (priceMinor, fromDay, untilDay) => ({
   priceMinor,
   startsAt: later(shopping.t.clock.now(), { days: fromDay }).toISOString(),
@@ -55,7 +56,11 @@ test('extending a reduction keeps its struck price, and deepening it does not', 
 });
 
 test('a compare-at price counts only above the price, and a variant at 0 is not sold', async () => {
-  const sizes = [{ size: 'S', compareAtMinor: 12_000 }, { size: 'M', compareAtMinor: 9000 }, { size: 'L', priceMinor: 0 }];
+  const sizes = [
+    { size: 'S', compareAtMinor: 12_000 },
+    { size: 'M', compareAtMinor: 9000 },
+    { size: 'L', priceMinor: 0 },
+  ];
   const { variants } = await page(await price({ colourways: [colourway('Red', ...sizes)] }));
   expect(variants.map(variant => variant.priorPriceMinor)).toEqual([12_000, null]);
 });

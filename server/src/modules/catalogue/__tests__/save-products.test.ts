@@ -19,7 +19,11 @@ test('saving the same input, or what was read back, changes nothing', async () =
     category: ['Clothing', 'Tops'],
     colours: ['Red', 'Blue'],
     sizes: ['large', 's', 's'],
-    reduction: { priceMinor: 2000, startsAt: '2027-03-01T00:00:00+01:00', endsAt: '2027-04-01T00:00:00Z' },
+    reduction: {
+      priceMinor: 2000,
+      startsAt: '2027-03-01T00:00:00+01:00',
+      endsAt: '2027-04-01T00:00:00Z',
+    },
   });
   const [saved] = await saveAll(t, [input]);
   expect(saved.outcome).toBe('created');
@@ -35,8 +39,12 @@ test('a variant that is left out is retired, and comes back with its id and stoc
   const first = await addProduct(t, { sizes: ['S', 'M'] });
   const { handle } = first;
   expect(variantsOf(await addProduct(t, { handle, sizes: ['M'] }))).toEqual([variantsOf(first)[1]]);
-  expect(variantsOf(await addProduct(t, { handle, sizes: ['S', 'M'], stock: {} }))).toEqual(variantsOf(first));
-  expect(await outcomeOf(productInput({ handle, sizes: ['M'] }), { keepMissing: true })).toBe('unchanged');
+  expect(variantsOf(await addProduct(t, { handle, sizes: ['S', 'M'], stock: {} }))).toEqual(
+    variantsOf(first),
+  );
+  expect(await outcomeOf(productInput({ handle, sizes: ['M'] }), { keepMissing: true })).toBe(
+    'unchanged',
+  );
 });
 
 test('a renamed colourway keeps its variants by their SKUs', async () => {
@@ -55,7 +63,10 @@ test('stock applies to new variants only unless asked, keeps reservations and is
   await t.shop.db.updateTable('stock').set({ reserved: 2 }).where('variantId', '=', id).execute();
   expect(await outcomeOf(recount, { stock: 'all' })).toBe('updated');
   expect(variantsOf(await reread(product))[0].stock).toEqual({ warehouse: 2, 'gb-soho': 4 });
-  const { rows } = await sql`select sum("onHandDelta") from "stockMoves" where "variantId" = ${id}`.execute(t.shop.db);
+  const { rows } =
+    await sql`select sum("onHandDelta") from "stockMoves" where "variantId" = ${id}`.execute(
+      t.shop.db,
+    );
   expect(rows).toEqual([{ sum: 6 }]);
 });
 
@@ -63,7 +74,10 @@ test('a product with nothing priced stays a draft, and is new from when it goes 
   const draft = await addProduct(t, { priceMinor: 0 });
   expect(draft).toMatchObject({ status: 'draft', liveAt: null });
   t.clock.advance({ days: 3 });
-  expect(await addProduct(t, { handle: draft.handle })).toMatchObject({ status: 'live', liveAt: t.clock.now().toISOString() });
+  expect(await addProduct(t, { handle: draft.handle })).toMatchObject({
+    status: 'live',
+    liveAt: t.clock.now().toISOString(),
+  });
 });
 
 test('a dry run reports and writes nothing', async () => {
@@ -76,7 +90,18 @@ test.each([
   [[{ title: '' }], /title/],
   [[{ stock: { nowhere: 1 } }], /no store "nowhere"/],
   [[{ handle: 'twice' }, { handle: 'twice' }], /given twice/],
-  [[{ reduction: { priceMinor: 2500, startsAt: '2027-03-01T00:00:00Z', endsAt: '2027-04-01T00:00:00Z' } }], /below the price/],
+  [
+    [
+      {
+        reduction: {
+          priceMinor: 2500,
+          startsAt: '2027-03-01T00:00:00Z',
+          endsAt: '2027-04-01T00:00:00Z',
+        },
+      },
+    ],
+    /below the price/,
+  ],
 ])('refuses %j', async (details, message) => {
   await expect(saveAll(t, details.map(productInput))).rejects.toThrow(message);
 });

@@ -6,7 +6,11 @@ export function refuseField(subject: string, path: string, message: string): nev
 }
 
 /** The input with its defaults filled in, or a refusal that names its first fault. */
-export function checked<Schema extends z.ZodType>(schema: Schema, input: z.input<Schema>, subject: string): z.output<Schema> {
+export function checked<Schema extends z.ZodType>(
+  schema: Schema,
+  input: z.input<Schema>,
+  subject: string,
+): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const [issue] = result.error.issues;

@@ -1,6 +1,12 @@
 import { isWithin } from '@shop/contract';
 import type { PastPrice } from '../../../db/tables/catalogue';
-import { isLive, isSellable, type PricedProduct, type ProductRow, type VariantRow } from '../records';
+import {
+  isLive,
+  isSellable,
+  type PricedProduct,
+  type ProductRow,
+  type VariantRow,
+} from '../records';
 
 const LOOK_BACK_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -21,9 +27,15 @@ function pricesUpTo(now: Date, { product, variant }: Before): PastPrice[] {
   const prices = [...variant.pastPrices];
   if (isLive(product, now) && isSellable(product, variant)) {
     const regularUntil = reducedFrom && isRunning(product, now) ? reducedFrom : now;
-    prices.push({ priceMinor: variant.priceMinor ?? product.priceMinor, until: regularUntil.toISOString() });
+    prices.push({
+      priceMinor: variant.priceMinor ?? product.priceMinor,
+      until: regularUntil.toISOString(),
+    });
     if (variant.reducedMinor !== null && reducedFrom && reducedUntil && reducedFrom < now) {
-      prices.push({ priceMinor: variant.reducedMinor, until: (reducedUntil < now ? reducedUntil : now).toISOString() });
+      prices.push({
+        priceMinor: variant.reducedMinor,
+        until: (reducedUntil < now ? reducedUntil : now).toISOString(),
+      });
     }
   }
   return since(now, prices);
@@ -33,22 +45,38 @@ const since = (instant: Date, prices: PastPrice[]): PastPrice[] =>
   prices.filter(({ until }) => Date.parse(until) > instant.getTime() - LOOK_BACK_MS);
 
 /** A variant's reduced price, the price struck beside it, and the history that the next one needs. */
-export function planPricing(product: Terms, ownMinor: number | null, before: Before | undefined, now: Date): Pricing {
+export function planPricing(
+  product: Terms,
+  ownMinor: number | null,
+  before: Before | undefined,
+  now: Date,
+): Pricing {
   const regular = ownMinor ?? product.priceMinor;
-  const reducedMinor = product.reducedMinor && Math.max(1, Math.round((regular * product.reducedMinor) / product.priceMinor));
+  const reducedMinor =
+    product.reducedMinor &&
+    Math.max(1, Math.round((regular * product.reducedMinor) / product.priceMinor));
   const sameAmount = before?.variant.reducedMinor === reducedMinor;
   if (
-    before && sameAmount &&
+    before &&
+    sameAmount &&
     (before.variant.priceMinor ?? before.product.priceMinor) === regular &&
     Number(before.product.reducedFrom) === Number(product.reducedFrom) &&
     Number(before.product.reducedUntil) === Number(product.reducedUntil)
   ) {
-    return { reducedMinor, priorMinor: before.variant.priorMinor, pastPrices: before.variant.pastPrices };
+    return {
+      reducedMinor,
+      priorMinor: before.variant.priorMinor,
+      pastPrices: before.variant.pastPrices,
+    };
   }
   const pastPrices = before ? pricesUpTo(now, before) : [];
   if (!product.reducedFrom) return { reducedMinor, priorMinor: null, pastPrices };
   if (sameAmount && isRunning(before.product, now) && isRunning(product, now)) {
-    return { reducedMinor, priorMinor: Math.min(regular, before.variant.priorMinor ?? regular), pastPrices };
+    return {
+      reducedMinor,
+      priorMinor: Math.min(regular, before.variant.priorMinor ?? regular),
+      pastPrices,
+    };
   }
   // A reduction cannot begin before it is saved, whatever start it is given.
   const began = product.reducedFrom > now ? product.reducedFrom : now;

@@ -26,7 +26,9 @@ test('the calendar lists what is to come by start, then what is out, and nothing
   await addDrop('US', 'Soon', { startsAt: inHours(2) });
   await addDrop('US', 'Over', { startsAt: inHours(-9), endsAt: inHours(-1) });
   await addDrop('US', 'Secret', { startsAt: inHours(3) }, { status: 'draft' });
-  expect((await calendar('US')).map(({ product, drop }) => `${product.title} ${drop.state}`)).toEqual(['Soon upcoming', 'Later upcoming', 'Out live']);
+  expect(
+    (await calendar('US')).map(({ product, drop }) => `${product.title} ${drop.state}`),
+  ).toEqual(['Soon upcoming', 'Later upcoming', 'Out live']);
   expect(await calendar('DE')).toEqual([]);
 });
 

@@ -10,7 +10,22 @@ afterAll(() => t.close());
 const inHours = hours => addHours(t.clock.now(), hours);
 
 async function addEvent({ hours = 24, ...details } = {}) {
-  const event = { id: newId(), region: 'GB', title: 'Track night', kind: 'workout', description: '', imagePath: null, city: 'Leeds', venue: 'The oval', lat: 53.8, lng: -1.55, startsAt: inHours(hours), endsAt: inHours(hours + 1), capacity: 1, ...details };
+  const event = {
+    id: newId(),
+    region: 'GB',
+    title: 'Track night',
+    kind: 'workout',
+    description: '',
+    imagePath: null,
+    city: 'Leeds',
+    venue: 'The oval',
+    lat: 53.8,
+    lng: -1.55,
+    startsAt: inHours(hours),
+    endsAt: inHours(hours + 1),
+    capacity: 1,
+    ...details,
+  };
   await t.shop.db.insertInto('events').values(event).execute();
   return { params: { id: event.id } };
 }
@@ -20,10 +35,16 @@ const taken = async event => (await t.anyone.ok('GET /events/:id', event)).regis
 test('acceptance 10: the second member finds the event full, until the first cancels', async () => {
   const [event, first, second] = [await addEvent(), await t.member(), await t.member()];
   await register(first, event);
-  expect((await register(first, event)).body).toMatchObject({ registered: true, registeredCount: 1 });
+  expect((await register(first, event)).body).toMatchObject({
+    registered: true,
+    registeredCount: 1,
+  });
   expect((await register(second, event)).body.code).toBe('event_full');
   await first.ok('DELETE /events/:id/registration', event);
-  expect((await register(second, event)).body).toMatchObject({ registered: true, registeredCount: 1 });
+  expect((await register(second, event)).body).toMatchObject({
+    registered: true,
+    registeredCount: 1,
+  });
 });
 
 test('of 50 members racing for the last place, one gets it', async () => {
@@ -52,12 +73,24 @@ test('a deleted account frees its place', async () => {
 });
 
 test('events are found by region, city and date, soonest first', async () => {
-  for (const [title, city, hours] of [['Late', 'Austin', 72], ['Early', 'Austin', 5], ['Past', 'Austin', -3], ['Away', 'Boston', 9]]) {
+  for (const [title, city, hours] of [
+    ['Late', 'Austin', 72],
+    ['Early', 'Austin', 5],
+    ['Past', 'Austin', -3],
+    ['Away', 'Boston', 9],
+  ]) {
     await addEvent({ region: 'US', title, city, hours });
   }
-  const found = async query => (await t.anyone.ok('GET /events', { query: { region: 'US', ...query } })).items.map(({ title }) => title);
+  const found = async query =>
+    (await t.anyone.ok('GET /events', { query: { region: 'US', ...query } })).items.map(
+      ({ title }) => title,
+    );
   expect(await found({})).toEqual(['Early', 'Away', 'Late']);
   expect(await found({ city: 'austin' })).toEqual(['Early', 'Late']);
-  expect(await found({ from: inHours(9).toISOString(), to: inHours(72).toISOString() })).toEqual(['Away']);
-  expect((await t.anyone.send('GET /events', { query: { region: 'US', from: 'soon' } })).status).toBe(400);
+  expect(await found({ from: inHours(9).toISOString(), to: inHours(72).toISOString() })).toEqual([
+    'Away',
+  ]);
+  expect(
+    (await t.anyone.send('GET /events', { query: { region: 'US', from: 'soon' } })).status,
+  ).toBe(400);
 });

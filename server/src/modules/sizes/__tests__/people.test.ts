@@ -5,7 +5,8 @@ import { useCatalogue } from '../../catalogue/__tests__/shopping';
 
 const shopping = useCatalogue();
 
-const save = (client, nickname, sizes = ['clothing:M']) => client.send('POST /me/sizes', { body: { nickname, sizes } });
+const save = (client, nickname, sizes = ['clothing:M']) =>
+  client.send('POST /me/sizes', { body: { nickname, sizes } });
 const people = async client => (await client.ok('GET /me/sizes')).items;
 
 test("a child's saved sizes narrow a list to what is in stock for them", async () => {
@@ -44,5 +45,8 @@ test("a guest's people join the member's at sign-in, whose own sizes stand", asy
   await save(guest, 'me');
   await save(guest, 'Robin');
   await signInByCode(shopping.t, email, { from: guest });
-  expect(await people(member)).toMatchObject([{ nickname: 'Me', sizes: ['clothing:S'] }, { nickname: 'Robin' }]);
+  expect(await people(member)).toMatchObject([
+    { nickname: 'Me', sizes: ['clothing:S'] },
+    { nickname: 'Robin' },
+  ]);
 });

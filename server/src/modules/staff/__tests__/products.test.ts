@@ -14,10 +14,15 @@ afterAll(() => t.close());
 
 const add = (details?) => staff.ok('POST /staff/products', { body: productInput(details) });
 const variantOf = product => product.colourways[0].variants[0];
-const withVariants = (product, variants) => change(staff, 'products', product, { colourways: [{ ...product.colourways[0], variants }] });
+const withVariants = (product, variants) =>
+  change(staff, 'products', product, { colourways: [{ ...product.colourways[0], variants }] });
 const recount = (product, stock) => withVariants(product, [{ ...variantOf(product), stock }]);
-const buy = async (product, quantity, choices?) => checkOut(await withLine(t.guest(), variantOf(product).id, quantity), choices);
-const listed = async query => (await t.anyone.ok('GET /products', { query: { region: 'GB', ...query } })).items.map(({ id }) => id);
+const buy = async (product, quantity, choices?) =>
+  checkOut(await withLine(t.guest(), variantOf(product).id, quantity), choices);
+const listed = async query =>
+  (await t.anyone.ok('GET /products', { query: { region: 'GB', ...query } })).items.map(
+    ({ id }) => id,
+  );
 const inHours = hours => new Date(t.clock.now().getTime() + hours * 3_600_000).toISOString();
 
 test('acceptance 4: a live product with 2 variants of stock 3 appears in Shop for that region only', async () => {
@@ -25,7 +30,10 @@ test('acceptance 4: a live product with 2 variants of stock 3 appears in Shop fo
   expect(await listed({})).toEqual([id]);
   for (const region of ['US', 'DE', 'JP']) expect(await listed({ region })).toEqual([]);
   const { variants } = await t.anyone.ok('GET /products/:id', { params: { id } });
-  expect(variants).toMatchObject([{ size: 'M', available: 3 }, { size: 'L', available: 3 }]);
+  expect(variants).toMatchObject([
+    { size: 'M', available: 3 },
+    { size: 'L', available: 3 },
+  ]);
 });
 
 test.each([
@@ -35,7 +43,9 @@ test.each([
 ])('a form opened at stock 5 and saved at %i after a sale leaves %i', async (typed, left) => {
   const product = await add();
   await buy(product, 1);
-  const { body } = await withVariants({ ...product, title: 'Renamed' }, [{ ...variantOf(product), stock: { warehouse: typed } }]);
+  const { body } = await withVariants({ ...product, title: 'Renamed' }, [
+    { ...variantOf(product), stock: { warehouse: typed } },
+  ]);
   expect(body.title).toBe('Renamed');
   expect(await stockOf(t, variantOf(product).id)).toEqual({ onHand: left, reserved: 0 });
   expect(await auditBooks(t.shop.db)).toEqual([]);
@@ -63,7 +73,9 @@ test("a count without the one that was seen, another product's variant and a rep
   const [product, other] = [await add(), await add()];
   const variant = variantOf(product);
   const faultIn = async variants => blamed(await withVariants(product, variants))[0];
-  expect(await faultIn([{ ...variant, seenStock: undefined }])).toBe('colourways.0.variants.0.seenStock');
+  expect(await faultIn([{ ...variant, seenStock: undefined }])).toBe(
+    'colourways.0.variants.0.seenStock',
+  );
   expect(await faultIn([variantOf(other)])).toBe('colourways.0.variants.0.id');
   expect(await faultIn([variant, { size: 'Medium' }])).toBe('colourways.0.variants.1.size');
 });
@@ -71,7 +83,10 @@ test("a count without the one that was seen, another product's variant and a rep
 test('a size that is removed and added again takes the stock that is typed', async () => {
   const product = await add({ sizes: ['M', 'L'] });
   const { body: shorter } = await withVariants(product, [variantOf(product)]);
-  const { body } = await withVariants(shorter, [variantOf(shorter), { size: 'L', stock: { warehouse: 2 } }]);
+  const { body } = await withVariants(shorter, [
+    variantOf(shorter),
+    { size: 'L', stock: { warehouse: 2 } },
+  ]);
   expect(body.colourways[0].variants.map(({ stock }) => stock.warehouse)).toEqual([5, 2]);
 });
 
@@ -101,18 +116,29 @@ test('a colour name given a family moves its products under that filter', async 
 
 test('a new code works at checkout', async () => {
   const guest = await withLine(t.guest(), variantOf(await add()).id);
-  await staff.ok('POST /staff/promotions', { body: { code: ' spring20 ', percentOff: 20, validFrom: inHours(0) } });
+  await staff.ok('POST /staff/promotions', {
+    body: { code: ' spring20 ', percentOff: 20, validFrom: inHours(0) },
+  });
   expect((await quote(guest, { promoCode: 'Spring20' })).body.discountMinor).toBe(500);
 });
 
 test('a scheduled collection and its products appear at their time, in the order given', async () => {
   const startsAt = inHours(1);
-  const made = [await add({ liveAt: startsAt }), await add({ liveAt: startsAt }), await add({ liveAt: startsAt })];
+  const made = [
+    await add({ liveAt: startsAt }),
+    await add({ liveAt: startsAt }),
+    await add({ liveAt: startsAt }),
+  ];
   const productIds = [1, 2, 0].map(at => made[at].id);
-  const { id } = await staff.ok('POST /staff/collections', { body: { slug: 'autumn', title: 'Autumn', productIds, startsAt, endsAt: inHours(9) } });
-  const shown = async () => (await t.anyone.ok('GET /collections', { query: { region: 'GB' } })).items.map(item => item.id);
+  const { id } = await staff.ok('POST /staff/collections', {
+    body: { slug: 'autumn', title: 'Autumn', productIds, startsAt, endsAt: inHours(9) },
+  });
+  const shown = async () =>
+    (await t.anyone.ok('GET /collections', { query: { region: 'GB' } })).items.map(item => item.id);
   expect(await shown()).toEqual([]);
-  expect((await staff.ok('GET /staff/collections')).items).toMatchObject([{ id, state: 'scheduled' }]);
+  expect((await staff.ok('GET /staff/collections')).items).toMatchObject([
+    { id, state: 'scheduled' },
+  ]);
   t.clock.set(startsAt);
   expect(await shown()).toEqual([id]);
   expect(await listed({ collection: id })).toEqual(productIds);

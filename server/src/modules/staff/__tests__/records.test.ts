@@ -12,7 +12,8 @@ beforeAll(async () => {
 });
 afterAll(() => t.close());
 
-const post = async (kind, changes = {}) => admin.send(`POST /staff/${kind}`, { body: { ...(await samples[kind](t)), ...changes } });
+const post = async (kind, changes = {}) =>
+  admin.send(`POST /staff/${kind}`, { body: { ...(await samples[kind](t)), ...changes } });
 const add = async (kind, changes?) => (await post(kind, changes)).body;
 
 const CHANGES = {
@@ -54,16 +55,25 @@ describe.each(RECORD_KINDS)('%s', kind => {
     const answers = await Promise.all([1, 2].map(() => change(admin, kind, record, CHANGES[kind])));
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
     expect((await change(admin, kind, record)).body.code).toBe('stale_version');
-    expect(await admin.ok(`GET /staff/${kind}/:id`, { params: record })).toMatchObject(CHANGES[kind]);
+    expect(await admin.ok(`GET /staff/${kind}/:id`, { params: record })).toMatchObject(
+      CHANGES[kind],
+    );
   });
 });
 
 test('a long list comes in pages that hold every record once', async () => {
-  await saveAll(t, Array.from({ length: STAFF_PAGE_SIZE + 3 }, () => productInput({ title: 'Paged sock' })));
+  await saveAll(
+    t,
+    Array.from({ length: STAFF_PAGE_SIZE + 3 }, () => productInput({ title: 'Paged sock' })),
+  );
   const first = await admin.ok('GET /staff/products', { query: { q: 'sock paged' } });
-  const second = await admin.ok('GET /staff/products', { query: { q: 'sock paged', cursor: first.nextCursor } });
+  const second = await admin.ok('GET /staff/products', {
+    query: { q: 'sock paged', cursor: first.nextCursor },
+  });
   expect(second).toMatchObject({ items: { length: 3 }, nextCursor: null });
-  expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(STAFF_PAGE_SIZE + 3);
+  expect(new Set([...first.items, ...second.items].map(({ id }) => id)).size).toBe(
+    STAFF_PAGE_SIZE + 3,
+  );
 });
 
 test("a record cannot refer to another region's things, or to a picture that was never uploaded", async () => {
@@ -84,7 +94,8 @@ test("a record cannot refer to another region's things, or to a picture that was
     ['products', { colourways: [{ variants: [{ stock: { [store]: 1 } }] }] }],
     ['team', { storeId: store }],
   ];
-  for (const [kind, changes] of cases) expect(blamed(await post(kind, changes)), kind).toEqual(Object.keys(changes));
+  for (const [kind, changes] of cases)
+    expect(blamed(await post(kind, changes)), kind).toEqual(Object.keys(changes));
 });
 
 test.each([
@@ -139,7 +150,10 @@ test("an event's capacity cannot go below those registered, who are told if it i
 
 test('removing an interest untags its stories and products, which stay editable', async () => {
   const { id } = await add('interests');
-  const tagged = { stories: await add('stories', { interestIds: [id] }), products: await add('products', { interestIds: [id] }) };
+  const tagged = {
+    stories: await add('stories', { interestIds: [id] }),
+    products: await add('products', { interestIds: [id] }),
+  };
   await admin.ok('DELETE /staff/interests/:id', { params: { id } });
   for (const [kind, params] of Object.entries(tagged)) {
     const record = await admin.ok(`GET /staff/${kind}/:id`, { params });
@@ -148,8 +162,12 @@ test('removing an interest untags its stories and products, which stay editable'
 });
 
 test('a new region serves shoppers at once, and its currency is fixed by its first price', async () => {
-  const { body: region } = await change(admin, 'regions', await add('regions'), { currency: 'CHF' });
-  expect((await t.anyone.ok('GET /shop')).regions).toContainEqual(expect.objectContaining({ code: region.code, currency: 'CHF' }));
+  const { body: region } = await change(admin, 'regions', await add('regions'), {
+    currency: 'CHF',
+  });
+  expect((await t.anyone.ok('GET /shop')).regions).toContainEqual(
+    expect.objectContaining({ code: region.code, currency: 'CHF' }),
+  );
   await addProduct(t, { region: region.code });
   expect(blamed(await change(admin, 'regions', region, { currency: 'EUR' }))).toEqual(['currency']);
 });
@@ -170,7 +188,9 @@ test('of two admins who step down at once, one stays', async () => {
   const pair = [await own.staff('admin'), await own.staff('admin')];
   const { items } = await pair[0].ok('GET /staff/team', { query: { q: 'admin@example.com' } });
   await pair[0].ok('DELETE /staff/team/:id', { params: items[0] });
-  const answers = await Promise.all(pair.map(client => client.send('DELETE /staff/team/:id', { params: { id: client.id } })));
+  const answers = await Promise.all(
+    pair.map(client => client.send('DELETE /staff/team/:id', { params: { id: client.id } })),
+  );
   expect(answers.map(({ status }) => status).sort()).toEqual([204, 409]);
   const last = pair[answers.findIndex(({ status }) => status === 409)];
   const record = await last.ok('GET /staff/team/:id', { params: { id: last.id } });

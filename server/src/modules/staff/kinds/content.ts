@@ -1,7 +1,13 @@
 import { sportTagOf, type FieldsOf } from '@shop/contract';
 import { sql } from 'kysely';
 import { cancelEvent } from '../cancel-event';
-import { refuseValue, requireInRegion, requirePictures, stateBetween, type Editable } from '../editable';
+import {
+  refuseValue,
+  requireInRegion,
+  requirePictures,
+  stateBetween,
+  type Editable,
+} from '../editable';
 import { writeRow } from '../records';
 
 const registered = `(select count(*) from registrations where "eventId" = r.id and status = 'active')`;
@@ -37,7 +43,9 @@ export const events: Editable<FieldsOf<'events'>> = {
     requirePictures(edit, 'imagePath', [imagePath]);
     if (!edit.before) return;
     const { rows } = await sql<{ count: number }>`
-      select ${sql.raw(registered)} as count from events r where id = ${edit.before.id}`.execute(edit.db);
+      select ${sql.raw(registered)} as count from events r where id = ${edit.before.id}`.execute(
+      edit.db,
+    );
     const count = rows[0]?.count ?? 0;
     if (capacity < count) refuseValue('capacity', 'belowRegistered', { least: count });
   },
@@ -48,7 +56,8 @@ export const interests: Editable<FieldsOf<'interests'>> = {
   table: 'interests',
   row: { title: 'r.name', tags: 'array[r.kind]' },
   order: 'r.name',
-  write: (fields, edit) => writeRow(interests, { ...fields, sportTag: sportTagOf(fields.sportTag ?? '') || null }, edit),
+  write: (fields, edit) =>
+    writeRow(interests, { ...fields, sportTag: sportTagOf(fields.sportTag ?? '') || null }, edit),
   async remove({ db, region }, id) {
     await db.deleteFrom('interests').where('id', '=', id).execute();
     for (const table of ['stories', 'products']) {

@@ -3,7 +3,13 @@ import { sql } from 'kysely';
 import uniq from 'lodash/uniq.js';
 import { saveDrop } from '../../catalogue/save-drop';
 import { lockCatalogue } from '../../catalogue/save-products';
-import { refuseValue, requireInRegion, requirePictures, stateBetween, type Editable } from '../editable';
+import {
+  refuseValue,
+  requireInRegion,
+  requirePictures,
+  stateBetween,
+  type Editable,
+} from '../editable';
 import { writeRow } from '../records';
 import { firstPictureOf, refreshCatalogue } from './products';
 
@@ -24,7 +30,8 @@ export const collections: Editable<FieldsOf<'collections'>> = {
     requirePictures(edit, 'heroPath', [heroPath]);
     await requireInRegion(edit, 'products', 'productIds', productIds);
   },
-  write: (fields, edit) => writeRow(collections, { ...fields, productIds: uniq(fields.productIds) }, edit),
+  write: (fields, edit) =>
+    writeRow(collections, { ...fields, productIds: uniq(fields.productIds) }, edit),
   async remove({ db }, id) {
     // Its drops keep the end that it gave them, or an ended one would open again.
     await sql`
@@ -51,7 +58,11 @@ export const drops: Editable<FieldsOf<'drops'>> = {
     if (edit.before && edit.before.productId !== productId) refuseValue('productId', 'fixed');
     await requireInRegion(edit, 'products', 'productId', [productId]);
     await requireInRegion(edit, 'collections', 'collectionId', [collectionId]);
-    const existing = await edit.db.selectFrom('drops').select('id').where('productId', '=', productId).executeTakeFirst();
+    const existing = await edit.db
+      .selectFrom('drops')
+      .select('id')
+      .where('productId', '=', productId)
+      .executeTakeFirst();
     if (existing && !edit.before) refuseValue('productId', 'taken');
   },
   write: (fields, { db, region }) => saveDrop(db, region, fields),

@@ -13,10 +13,19 @@ interface Appointment {
 
 const ADMINS = sql`select from members where "staffRegion" is not null and 'admin' = any(roles)`;
 
-async function appoint({ db }: Desk, id: string, { roles, staffRegion, storeId }: Appointment): Promise<void> {
+async function appoint(
+  { db }: Desk,
+  id: string,
+  { roles, staffRegion, storeId }: Appointment,
+): Promise<void> {
   await db
     .updateTable('members')
-    .set(row => ({ roles: uniq<Role>(['member', ...roles]), staffRegion, storeId, version: row('version', '+', 1) }))
+    .set(row => ({
+      roles: uniq<Role>(['member', ...roles]),
+      staffRegion,
+      storeId,
+      version: row('version', '+', 1),
+    }))
     .where('id', '=', id)
     .execute();
   const { rows } = await ADMINS.execute(db);
@@ -39,7 +48,12 @@ export const team: Editable<FieldsOf<'team'>> = {
   lock: ({ db }) => sql`${ADMINS} order by id for no key update`.execute(db),
 
   async read({ db }, id) {
-    const member = await db.selectFrom('members').selectAll().where('id', '=', id).where('staffRegion', 'is not', null).executeTakeFirst();
+    const member = await db
+      .selectFrom('members')
+      .selectAll()
+      .where('id', '=', id)
+      .where('staffRegion', 'is not', null)
+      .executeTakeFirst();
     return member && { ...member, roles: member.roles.filter(role => role !== 'member') };
   },
 
@@ -51,9 +65,16 @@ export const team: Editable<FieldsOf<'team'>> = {
 
   async write({ email, ...appointment }, edit) {
     const { db, shop, before } = edit;
-    const member = await db.selectFrom('members').select(['id', 'staffRegion']).where('email', '=', email).forNoKeyUpdate().executeTakeFirst();
+    const member = await db
+      .selectFrom('members')
+      .select(['id', 'staffRegion'])
+      .where('email', '=', email)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
     if (!before && member?.staffRegion) refuseValue('email', 'taken');
-    const id = member?.id ?? (await createMember(db, { email, region: appointment.staffRegion }, shop.clock.now()));
+    const id =
+      member?.id ??
+      (await createMember(db, { email, region: appointment.staffRegion }, shop.clock.now()));
     await appoint(edit, id, appointment);
     return id;
   },

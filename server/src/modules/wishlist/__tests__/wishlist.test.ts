@@ -7,7 +7,8 @@ import { useCatalogue } from '../../catalogue/__tests__/shopping';
 const shopping = useCatalogue();
 const { add } = shopping;
 
-const heart = (client, { id }, body = {}) => client.send('PUT /wishlist/:productId', { params: { productId: id }, body });
+const heart = (client, { id }, body = {}) =>
+  client.send('PUT /wishlist/:productId', { params: { productId: id }, body });
 const hearted = async client => (await client.ok('GET /wishlist')).items;
 
 test("a heart keeps its colourway and size, at today's price and stock, until it is removed", async () => {
@@ -17,7 +18,11 @@ test("a heart keeps its colourway and size, at today's price and stock, until it
   await heart(guest, product, { variantId: blue.variants[0].id });
   await add({ handle: product.handle, colours: ['Red', 'Blue'], priceMinor: 1900 });
   expect(await hearted(guest)).toMatchObject([
-    { variantId: blue.variants[0].id, product: { colourwayId: blue.id, priceMinor: 1900 }, variants: [{ available: 5 }] },
+    {
+      variantId: blue.variants[0].id,
+      product: { colourwayId: blue.id, priceMinor: 1900 },
+      variants: [{ available: 5 }],
+    },
   ]);
   expect(await hearted(await shopping.t.guest())).toEqual([]);
   await guest.ok('DELETE /wishlist/:productId', { params: { productId: product.id } });
@@ -37,8 +42,15 @@ test('only what the shopper can see is hearted or listed', async () => {
 
 test('a full wishlist refuses a new heart but lets one be changed', async () => {
   const guest = await shopping.t.guest();
-  const [extra, ...products] = await saveAll(shopping.t, Array.from({ length: MOST_WISHLIST_ITEMS + 1 }, () => productInput()));
-  const rows = products.map(({ id }) => ({ shopperId: guest.id, productId: id, addedAt: new Date(0) }));
+  const [extra, ...products] = await saveAll(
+    shopping.t,
+    Array.from({ length: MOST_WISHLIST_ITEMS + 1 }, () => productInput()),
+  );
+  const rows = products.map(({ id }) => ({
+    shopperId: guest.id,
+    productId: id,
+    addedAt: new Date(0),
+  }));
   await shopping.t.shop.db.insertInto('wishlistItems').values(rows).execute();
   expect((await heart(guest, extra)).body.code).toBe('wishlist_full');
   expect((await heart(guest, products[0])).status).toBe(204);

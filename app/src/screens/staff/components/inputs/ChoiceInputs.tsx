@@ -8,7 +8,10 @@ import { listIn, toggled, type InputProps } from './input-props';
 
 function useOptions({ options = [] }: FieldSpec): { value: string; label: string }[] {
   const shop = useShop();
-  return (typeof options === 'function' ? options(shop) : options).map(value => ({ value, label: optionLabel(value) }));
+  return (typeof options === 'function' ? options(shop) : options).map(value => ({
+    value,
+    label: optionLabel(value),
+  }));
 }
 
 export function SwitchInput({ value, frame, onChange }: InputProps): ReactElement {
@@ -19,7 +22,15 @@ export function ChoiceInput({ spec, path, value, frame, onChange }: InputProps):
   const t = useStaffText();
   const none = spec.nullable ? [{ value: '', label: t('automatic') }] : [];
   const options = [...none, ...useOptions(spec)];
-  return <Select {...frame} options={options} value={String(value ?? '')} onChange={chosen => onChange(chosen || null)} testID={`staff-field-${path}`} />;
+  return (
+    <Select
+      {...frame}
+      options={options}
+      value={String(value ?? '')}
+      onChange={chosen => onChange(chosen || null)}
+      testID={`staff-field-${path}`}
+    />
+  );
 }
 
 export function ChoicesInput({ spec, value, frame, onChange }: InputProps): ReactElement {
@@ -28,7 +39,13 @@ export function ChoicesInput({ spec, value, frame, onChange }: InputProps): Reac
     <FieldFrame {...frame}>
       <Row wrap role="group" aria-label={frame.label}>
         {useOptions(spec).map(option => (
-          <Chip key={option.value} role="checkbox" label={option.label} selected={chosen.includes(option.value)} onPress={() => onChange(toggled(chosen, option.value))} />
+          <Chip
+            key={option.value}
+            role="checkbox"
+            label={option.label}
+            selected={chosen.includes(option.value)}
+            onPress={() => onChange(toggled(chosen, option.value))}
+          />
         ))}
       </Row>
     </FieldFrame>

@@ -6,7 +6,16 @@ import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { Button, FieldFrame, Icon, IconButton, QueryView, Row, Sheet, Stack } from '../../../../components/design-system';
+import {
+  Button,
+  FieldFrame,
+  Icon,
+  IconButton,
+  QueryView,
+  Row,
+  Sheet,
+  Stack,
+} from '../../../../components/design-system';
 import { useRowsById } from '../../../../services/staff';
 import { useCommonText } from '../../../../translations/common';
 import { useStaffText } from '../../../../translations/staff';
@@ -44,13 +53,25 @@ function Chosen({ kind, ids, onChange }: ChosenProps): ReactElement {
             const controls = onChange && (
               <Row gap={0}>
                 {moves.slice(isOrdered ? 0 : -1).map(([name, icon, next, disabled]) => (
-                  <IconButton key={name} variant="plain" {...{ icon, disabled }} label={t(`order.${name}`, { title: row.title })} onPress={() => onChange(next)} />
+                  <IconButton
+                    key={name}
+                    variant="plain"
+                    {...{ icon, disabled }}
+                    label={t(`order.${name}`, { title: row.title })}
+                    onPress={() => onChange(next)}
+                  />
                 ))}
               </Row>
             );
             return <RecordRow key={id} row={row} trailing={controls} />;
           })}
-          {ids.length > count && <Button variant="text" label={t('showMore')} onPress={() => setCount(count + STAFF_PAGE_SIZE)} />}
+          {ids.length > count && (
+            <Button
+              variant="text"
+              label={t('showMore')}
+              onPress={() => setCount(count + STAFF_PAGE_SIZE)}
+            />
+          )}
         </Stack>
       )}
     </QueryView>
@@ -75,16 +96,56 @@ export function RecordsInput(props: InputProps): ReactElement {
   };
   return (
     <FieldFrame {...frame}>
-      {!locked && <Button variant="outlined" compact icon={Plus} label={wordIfAny(`choose.${spec.name}`, common('choose'))} onPress={() => setPicking(true)} testID={`staff-field-${path}`} />}
+      {!locked && (
+        <Button
+          variant="outlined"
+          compact
+          icon={Plus}
+          label={wordIfAny(`choose.${spec.name}`, common('choose'))}
+          onPress={() => setPicking(true)}
+          testID={`staff-field-${path}`}
+        />
+      )}
       {ids.length > 0 && <Chosen kind={kind} ids={ids} onChange={locked ? undefined : set} />}
-      <Sheet visible={picking} title={frame.label} onClose={close} footer={several && <Button label={`${common('done')} (${ids.length})`} onPress={close} testID="staff-picker-done" />}>
+      <Sheet
+        visible={picking}
+        title={frame.label}
+        onClose={close}
+        footer={
+          several && (
+            <Button
+              label={`${common('done')} (${ids.length})`}
+              onPress={close}
+              testID="staff-picker-done"
+            />
+          )
+        }
+      >
         <RecordSearch kind={kind}>
           {(rows, more) => (
             <Stack gap={0}>
-              {several && <Button variant="text" compact label={t('order.addAll', { shown: rows.length })} onPress={() => set([...new Set([...ids, ...rows.map(({ id }) => id)])])} testID="staff-picker-all" />}
+              {several && (
+                <Button
+                  variant="text"
+                  compact
+                  label={t('order.addAll', { shown: rows.length })}
+                  onPress={() => set([...new Set([...ids, ...rows.map(({ id }) => id)])])}
+                  testID="staff-picker-all"
+                />
+              )}
               {rows.map(row => {
                 const selected = ids.includes(row.id);
-                return <RecordRow key={row.id} {...{ row, selected }} role="checkbox" onPress={() => pick(row.id)} trailing={<Icon icon={selected ? Check : Plus} colour={selected ? 'ink' : 'muted'} />} />;
+                return (
+                  <RecordRow
+                    key={row.id}
+                    {...{ row, selected }}
+                    role="checkbox"
+                    onPress={() => pick(row.id)}
+                    trailing={
+                      <Icon icon={selected ? Check : Plus} colour={selected ? 'ink' : 'muted'} />
+                    }
+                  />
+                );
               })}
               {more}
             </Stack>

@@ -1,13 +1,27 @@
 import { currencyDecimals, WAREHOUSE, type Region } from '@shop/contract';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Field, QueryView, Row, Text, type FieldProps } from '../../../../components/design-system';
+import {
+  Button,
+  Field,
+  QueryView,
+  Row,
+  Text,
+  type FieldProps,
+} from '../../../../components/design-system';
 import { useRegion } from '../../../../context/region';
 import { useRows } from '../../../../services/staff';
 import { useStaffText } from '../../../../translations/staff';
 import { field, type TypedKind, type Values } from '../../forms/field-spec';
 import { useStaffRegion } from '../../hooks/use-staff-region';
-import { coordinate, scaledNumber, Unread, wallClock, wordList, type Notation } from '../../typed-values';
+import {
+  coordinate,
+  scaledNumber,
+  Unread,
+  wallClock,
+  wordList,
+  type Notation,
+} from '../../typed-values';
 import { isLocked, type InputProps } from './input-props';
 
 interface Manner extends Partial<FieldProps> {
@@ -26,7 +40,11 @@ function mannerOf(type: TypedKind, { currency, timeZone }: Region, mark: string)
     case 'count':
       return { notation: scaledNumber(0, mark), inputMode: 'numeric' };
     case 'money':
-      return { notation: scaledNumber(currencyDecimals(currency), mark), inputMode: 'decimal', unit: currency };
+      return {
+        notation: scaledNumber(currencyDecimals(currency), mark),
+        inputMode: 'decimal',
+        unit: currency,
+      };
     case 'percent':
       return { notation: scaledNumber(2, mark), inputMode: 'decimal', unit: '%' };
     case 'coordinate':
@@ -36,7 +54,11 @@ function mannerOf(type: TypedKind, { currency, timeZone }: Region, mark: string)
       return { notation: wordList(type === 'words' ? ', ' : ' > ') };
     case 'start':
     case 'end':
-      return { notation: wallClock(timeZone, type === 'end'), keyboardType: 'numbers-and-punctuation', hint: useStaffText.t(`timeHint.${type}`, { timeZone }) };
+      return {
+        notation: wallClock(timeZone, type === 'end'),
+        keyboardType: 'numbers-and-punctuation',
+        hint: useStaffText.t(`timeHint.${type}`, { timeZone }),
+      };
   }
 }
 
@@ -48,17 +70,31 @@ export function TypedInput(props: InputProps & Pick<FieldProps, 'style'>): React
   // A region's own form holds amounts in the currency that is typed on it.
   const typedCurrency = String(draft.values.currency);
   const currency = /^[A-Z]{3}$/.test(typedCurrency) ? typedCurrency : region.currency;
-  const { notation, unit, hint, ...input } = mannerOf(spec.type as TypedKind, { ...region, currency }, mark);
+  const { notation, unit, hint, ...input } = mannerOf(
+    spec.type as TypedKind,
+    { ...region, currency },
+    mark,
+  );
   const [typed, setTyped] = useState<{ text: string; value: unknown }>();
 
   function type(text: string): void {
     const isEmpty = text.trim() === '';
-    const next = isEmpty && spec.nullable ? null : notation ? (notation.read(text.trim()) ?? new Unread(text)) : text;
+    const next =
+      isEmpty && spec.nullable
+        ? null
+        : notation
+          ? (notation.read(text.trim()) ?? new Unread(text))
+          : text;
     setTyped({ text, value: next });
     onChange(next);
   }
 
-  const written = value instanceof Unread ? value.text : value == null ? '' : (notation?.write ?? String)(value as never);
+  const written =
+    value instanceof Unread
+      ? value.text
+      : value == null
+        ? ''
+        : (notation?.write ?? String)(value as never);
   return (
     <Field
       {...frame}
@@ -69,7 +105,13 @@ export function TypedInput(props: InputProps & Pick<FieldProps, 'style'>): React
       value={typed && typed.value === value ? typed.text : written}
       onChangeText={type}
       readOnly={isLocked(props)}
-      trailing={unit && <Text variant="small" colour="muted">{unit}</Text>}
+      trailing={
+        unit && (
+          <Text variant="small" colour="muted">
+            {unit}
+          </Text>
+        )
+      }
       testID={`staff-field-${path}`}
     />
   );
@@ -84,7 +126,10 @@ export function StockInput({ path, value, frame, draft }: InputProps): ReactElem
     <QueryView query={stores}>
       {rows => (
         <Row wrap style={styles.counts}>
-          {[{ id: WAREHOUSE, title: t('warehouse') }, ...rows.filter(({ state }) => state !== 'closed')].map(({ id, title }) => (
+          {[
+            { id: WAREHOUSE, title: t('warehouse') },
+            ...rows.filter(({ state }) => state !== 'closed'),
+          ].map(({ id, title }) => (
             <TypedInput
               key={id}
               {...{ spec: COUNT, draft, path: `${path}.${id}`, style: styles.count }}
@@ -93,11 +138,20 @@ export function StockInput({ path, value, frame, draft }: InputProps): ReactElem
               onChange={count => draft.change(`${path}.${id}`, count)}
             />
           ))}
-          {stores.hasNextPage && <Button variant="text" label={t('showMore')} onPress={() => void stores.fetchNextPage()} />}
+          {stores.hasNextPage && (
+            <Button
+              variant="text"
+              label={t('showMore')}
+              onPress={() => void stores.fetchNextPage()}
+            />
+          )}
         </Row>
       )}
     </QueryView>
   );
 }
 
-const styles = StyleSheet.create({ counts: { alignItems: 'flex-start' }, count: { flexBasis: 190, flexGrow: 1 } });
+const styles = StyleSheet.create({
+  counts: { alignItems: 'flex-start' },
+  count: { flexBasis: 190, flexGrow: 1 },
+});
