@@ -5,7 +5,7 @@ import { useCheckoutText } from '../../translations/checkout';
 import { describeBagProblem } from '../bag/promo-refusal';
 
 export function describeShortLine({ title, size, available }: ShortLine): string {
-  const item = [title, size].filter(Boolean).join(', ');
+  const item = `${title} (${size})`;
   return useCheckoutText.t(available > 0 ? 'short.some' : 'short.none', { item, count: available });
 }
 
