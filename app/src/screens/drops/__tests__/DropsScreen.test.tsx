@@ -16,8 +16,6 @@ function answerPermission(authorizationStatus) {
 
 beforeEach(() => {
   alarms.clear();
-  jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
-  jest.mocked(notifee.onForegroundEvent).mockReturnValue(() => undefined);
   jest.mocked(notifee.cancelTriggerNotifications).mockImplementation(async () => alarms.clear());
   jest
     .mocked(notifee.createTriggerNotification)
