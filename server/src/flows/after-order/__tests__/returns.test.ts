@@ -177,6 +177,19 @@ describe('a refund', () => {
     expect(await unspentVouchers(t.shop.db, by.id, 'GBP')).toMatchObject([{ valueMinor: 500 }]);
   });
 
+  it('brings no voucher back once the account has gone, and its other vouchers end too', async () => {
+    const by = await t.member();
+    const voucher = { memberId: by.id, currency: 'GBP', title: 'Ten off', valueMinor: 1000 };
+    const [voucherId] = await Promise.all(
+      [1, 2].map(() => issueVoucher(t.shop.db, voucher, t.clock.now())),
+    );
+    const { order, one } = await delivered({ by, voucherId });
+    const request = await askToReturn(by, order, one);
+    await by.ok('DELETE /me');
+    expect((await receive(t.warehouse, request)).refund.totalMinor).toBe(2000);
+    expect(await unspentVouchers(t.shop.db, by.id, 'GBP')).toEqual([]);
+  });
+
   it('may leave the balance negative, which blocks vouchers and points but not buying', async () => {
     const { shopper, order, one, large } = await delivered();
     const owner = { memberId: shopper.id, currency: 'GBP' };
