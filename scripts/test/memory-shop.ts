@@ -13,5 +13,10 @@ const { app, shop, close } = await startTestShop({ stocked: true, clock: new Run
 const url = await app.listen({ host: '127.0.0.1', port: 0 });
 const stopSweeps = startSweeps(shop);
 
-process.once('disconnect', () => stopSweeps().then(close));
+process.once('disconnect', async () => {
+  await stopSweeps();
+  // A connection left by an unfinished request would hold the server open for over a minute.
+  app.server.closeAllConnections();
+  await close();
+});
 process.send({ E2E_URL: url, E2E_DATA_DIR: shop.settings.dataDir });

@@ -1,17 +1,16 @@
-import { tzOffset } from '@date-fns/tz';
+import { offsetsIn } from '../../i18n/zone-offset';
 import { byDistance, type EventCity, type Place } from '@shop/contract';
 import type { EventSearch } from '../../services/events';
 
 export const PERIODS = ['any', 'today', 'tomorrow', 'weekend', 'week'] as const;
 export type Period = (typeof PERIODS)[number];
 
-const MINUTE_MS = 60_000;
 const SATURDAY = 6;
 
 /** A period's first instant and the one after its last, in whole days of the region's zone. */
 export function periodBounds(period: Period, timeZone: string, now: number): EventSearch {
   if (period === 'any') return {};
-  const offsetAt = (instant: number): number => tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
+  const offsetAt = offsetsIn(timeZone);
   // Shifted so that its UTC fields read as the region's wall clock.
   const today = new Date(now + offsetAt(now));
   const midnight = (days: number): string => {

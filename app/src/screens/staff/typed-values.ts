@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { offsetsIn } from '../../i18n/zone-offset';
 
 /** Turns typed text into a field's value and back. `read` gives `undefined` for text it cannot take. */
 export interface Notation {
@@ -48,7 +48,7 @@ const clockFace = (utc: number): string =>
  * the whole of that day. A time that the clocks skip is not taken.
  */
 export function wallClock(timeZone: string, isEnd = false): Notation {
-  const offsetAt = (instant: number): number => tzOffset(timeZone, new Date(instant)) * MINUTE;
+  const offsetAt = offsetsIn(timeZone);
   return {
     read(text) {
       const parts = DAY_AND_TIME.exec(text.replace(/^(\d\d?)\.(\d\d?)\.(\d{4})/, '$3-$2-$1'));
