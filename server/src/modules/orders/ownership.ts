@@ -2,6 +2,9 @@ import { CLOSED_STATUSES } from '@shop/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
 
+// A parcel that came back whole stays `shipped`, with nothing paid or due.
+const IS_CLOSED = sql`(status = any(${CLOSED_STATUSES}) or "paymentState" in ('refunded', 'void'))`;
+
 /** Called at every sign-in. What those orders took of a drop now counts against the member too. */
 export async function claimGuestOrders(trx: Db, memberId: string, email: string): Promise<void> {
   await sql`
@@ -44,7 +47,7 @@ export async function anonymiseOrders(trx: Db, memberId: string, now: Date): Pro
     with erased as (
       update orders set "memberId" = null, "shopperId" = null, email = null, "addressId" = null,
         card = null, "paymentRequest" = null, "requestHash" = '', key = gen_random_uuid(),
-        address = case when status <> all(${CLOSED_STATUSES}) then address end, "erasedAt" = ${now}
+        address = case when not ${IS_CLOSED} then address end, "erasedAt" = ${now}
       where "memberId" = ${memberId} returning id
     )
     delete from claims where "orderId" = any(array(select id from erased))`.execute(trx);
@@ -53,6 +56,6 @@ export async function anonymiseOrders(trx: Db, memberId: string, now: Date): Pro
 export async function forgetErasedAddresses(db: Db): Promise<void> {
   await sql`
     update orders set address = null
-    where "erasedAt" is not null and address is not null and status = any(${CLOSED_STATUSES})
+    where "erasedAt" is not null and address is not null and ${IS_CLOSED}
   `.execute(db);
 }

@@ -325,6 +325,18 @@ describe('withdrawing from the contract', () => {
     expect(await readReturns(shopper, order)).toMatchObject({ withdrawBy: null, canReturn: true });
   });
 
+  it("forgets a deleted account's address once its undelivered parcel is back whole", async () => {
+    const { shopper, order, one } = await buy(t, IN_GERMANY);
+    await moveThrough(t.warehouseDE, order, 'packed', 'shipped');
+    const request = await askToReturn(shopper, order, one, { withdrawal: true });
+    await shopper.ok('DELETE /me');
+    const stored = t.shop.db.selectFrom('orders').select('address').where('id', '=', order.id);
+    expect((await stored.executeTakeFirst()).address).toEqual(IN_GERMANY.address);
+    await receive(t.warehouseDE, request);
+    await t.sweep();
+    expect((await stored.executeTakeFirst()).address).toBeNull();
+  });
+
   it('is not offered outside the EU', async () => {
     const { shopper, order } = await buy(t);
     expect((await readReturns(shopper, order)).withdrawBy).toBeNull();
