@@ -137,8 +137,13 @@ export class Site {
   /** Returns a member's token, by way of the code in the demo's outbox. */
   async signIn(email: string): Promise<string> {
     await this.ok('POST /auth/code', { body: { email } });
+    const body = { email, code: await this.codeMailedTo(email), region: 'GB' };
+    return (await this.ok<{ token: string }>('POST /auth/sign-in', { body })).token;
+  }
+
+  codeMailedTo(email: string): Promise<string> {
     const outbox = join(this.env.DATA_DIR, 'outbox');
-    const code = await until('the sign-in code arrives', async () => {
+    return until('the sign-in code arrives', async () => {
       const names = (await readdir(outbox).catch(unlessMissing)) ?? [];
       for (const name of names.filter(name => name.endsWith('.eml'))) {
         const mail = await readFile(join(outbox, name), 'utf8');
@@ -146,8 +151,6 @@ export class Site {
       }
       return undefined;
     });
-    const body = { email, code, region: 'GB' };
-    return (await this.ok<{ token: string }>('POST /auth/sign-in', { body })).token;
   }
 }
 

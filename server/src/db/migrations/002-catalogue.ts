@@ -59,6 +59,8 @@ export const catalogueMigration = sqlMigration(`
 
   create index on products (region, "createdAt" desc, id);
 
+  create index on products (region, "createdAt" desc, id);
+
   create table colourways (
     id id primary key,
     "productId" id not null references products on delete cascade,

@@ -33,7 +33,7 @@ export const membershipMigration = sqlMigration(`
 
   create index on stories using gin ("interestIds") with (fastupdate = off);
 
-  create index on stories (region, id);
+  create index on stories (region, "publishedAt" desc, id);
 
   create table "dropAlerts" (
     "shopperId" id not null references shoppers on delete cascade,

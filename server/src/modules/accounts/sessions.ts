@@ -2,6 +2,7 @@ import type { Role } from '@shop/contract';
 import { addDays } from 'date-fns/addDays';
 import { sql } from 'kysely';
 import type { Db } from '../../db/database';
+import { sharedQuery, unsized } from '../../db/shared-query';
 import { hashSecret, newId, newSecret } from '../../ids';
 
 const SESSION_DAYS = 90;
@@ -28,15 +29,21 @@ function newSession(shopperId: string, region: string, now: Date) {
   return { token, row: { tokenHash: hashSecret(token), shopperId, region, expiresAt } };
 }
 
+/** Guests who arrive together, as they do for a drop, share one commit. */
+const insertGuests = sharedQuery((db, guests: object[]) =>
+  sql`
+    with arrived as (
+      select * from json_to_recordset(${JSON.stringify(guests)}::json) as guest
+        ("tokenHash" id, "shopperId" id, region text, "expiresAt" timestamptz, "createdAt" timestamptz)
+    ),
+    known as (insert into shoppers (id, "createdAt") select "shopperId", "createdAt" from arrived)
+    insert into sessions ("tokenHash", "shopperId", region, "expiresAt")
+    select "tokenHash", "shopperId", region, "expiresAt" from arrived`.execute(db),
+);
+
 export async function startGuestSession(db: Db, region: string, now: Date): Promise<string> {
   const { token, row } = newSession(newId(), region, now);
-  await db
-    .with('guest', query =>
-      query.insertInto('shoppers').values({ id: row.shopperId, createdAt: now }),
-    )
-    .insertInto('sessions')
-    .values(row)
-    .execute();
+  await insertGuests(db, { ...row, createdAt: now });
   return token;
 }
 
@@ -62,22 +69,27 @@ async function prolong(db: Db, tokenHash: string, endsAt: Date, now: Date): Prom
     .execute();
 }
 
-type SessionRow = Pick<Session, 'shopperId' | 'region'> &
+type SessionRow = Pick<Session, 'tokenHash' | 'shopperId' | 'region'> &
   Pick<SessionMember, 'staffRegion' | 'storeId'> & {
     email: string | null;
     roles: Role[] | null;
     expiresAt: Date;
   };
 
+// Nearly every request comes through here. `limit 1` keeps the planner to the tables' keys.
+const readSessions = sharedQuery(async (db, tokenHashes: string[]) => {
+  const { rows } = await sql<SessionRow>`
+    select found.* from unnest(${unsized(tokenHashes)}) as asked, lateral (
+      select "tokenHash", "shopperId", sessions.region, email, roles, "staffRegion", "storeId", "expiresAt"
+      from sessions left join members on id = "shopperId" where "tokenHash" = asked limit 1
+    ) as found`.execute(db);
+  return new Map(rows.map(row => [row.tokenHash, row]));
+});
+
 export async function findSession(db: Db, token: string, now: Date): Promise<Session | null> {
   const tokenHash = hashSecret(token);
-  // Plain SQL, which is cheaper to build: nearly every request comes through here.
-  const { rows } = await sql<SessionRow>`
-    select "shopperId", sessions.region, email, roles, "staffRegion", "storeId", "expiresAt"
-    from sessions left join members on id = "shopperId"
-    where "tokenHash" = ${tokenHash} and "expiresAt" > ${now}`.execute(db);
-  const [row] = rows;
-  if (!row) return null;
+  const row = (await readSessions(db, tokenHash)).get(tokenHash);
+  if (!row || row.expiresAt <= now) return null;
   await prolong(db, tokenHash, row.expiresAt, now);
   const { shopperId, region, email, roles, staffRegion, storeId } = row;
   const member = email && roles ? { id: shopperId, email, roles, staffRegion, storeId } : null;

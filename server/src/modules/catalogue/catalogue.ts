@@ -43,6 +43,10 @@ export class Catalogue {
     private readonly clock: Clock,
   ) {}
 
+  get isLoaded(): boolean {
+    return this.seen !== undefined;
+  }
+
   /** Waits only until the region is first loaded. */
   async of(regionCode: string): Promise<RegionIndex> {
     const { code } = this.regions.get(regionCode);

@@ -76,6 +76,10 @@ export function listProducts(index: RegionIndex, query: ListQuery, now: Date): s
     correctedQuery: filters.q?.correctedQuery ?? null,
     widen: total === 0 ? widen(index, filters) : null,
   };
-  const items = slots.map(slot => index.cardJson(slot, matchingColourway(index, slot, filters)));
-  return `{"items":[${items.join(',')}],${JSON.stringify(rest).slice(1)}`;
+  // Appended rather than joined, so that the text is copied once, when it is sent.
+  let items = '';
+  for (const slot of slots) {
+    items += (items && ',') + index.cardJson(slot, matchingColourway(index, slot, filters));
+  }
+  return `{"items":[${items}],${JSON.stringify(rest).slice(1)}`;
 }

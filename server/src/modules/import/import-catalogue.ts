@@ -102,7 +102,8 @@ export async function importCatalogue(shop: Shop, job: ImportJob): Promise<Impor
     return saveProducts(trx, job.stock ? { ...options, stock: 'all' } : options, products);
   });
 
-  await shop.catalogue.refresh();
+  // A command with a process of its own has no index, and need not build one.
+  if (shop.catalogue.isLoaded) await shop.catalogue.refresh();
 
   const { created = 0, updated = 0, unchanged = 0 } = countBy(saved, 'outcome');
   const [warnings = [], errors = []] = [findings.warnings, findings.errors].map(list =>

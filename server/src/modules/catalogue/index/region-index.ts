@@ -103,7 +103,8 @@ export class RegionIndex {
 
   cardJson(slot: number, colourwayId?: string): string {
     const { cardTail, units } = this.entryAt(slot);
-    return `{"colourwayId":${JSON.stringify(colourwayId ?? units[0]?.colourwayId)},${cardTail}`;
+    // Only `newId` makes these ids, so they need no escaping.
+    return `{"colourwayId":"${colourwayId ?? units[0]?.colourwayId}",${cardTail}`;
   }
 
   card(slot: number, colourwayId?: string): ProductCard {
