@@ -1,10 +1,12 @@
-import { act, render, screen, userEvent, within } from '@testing-library/react-native';
+import { act, render, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { Linking, Modal, Platform } from 'react-native';
 import { setGenericPassword } from 'react-native-keychain';
-import { newGuest, renderApp, renderFreshApp } from '../../../jest/render-app';
+import { apiAs, newGuest, renderApp, renderFreshApp } from '../../../jest/render-app';
 import { newProduct, tap } from '../../../jest/shopping';
 import { App } from '../../App';
 import { showSnackbar } from '../../components/design-system';
+import { keychain } from '../../services/device/keychain';
+import { sessionState } from '../../services/session-state';
 
 describe(`On ${Platform.OS}`, () => {
   it('follows the link that started the app, however late the system reports it', async () => {
@@ -37,8 +39,11 @@ describe(`On ${Platform.OS}`, () => {
     await userEvent.press(await screen.findByRole('radio', { name: 'M' }));
     jest.mocked(setGenericPassword).mockRejectedValueOnce(new Error('The keychain is locked.'));
     await tap('product-button-add');
-    await screen.findByTestId('snackbar');
-    expect(setGenericPassword).toHaveBeenCalled();
+    await waitFor(() => expect(setGenericPassword).toHaveBeenCalled());
+    await waitFor(async () =>
+      expect((await apiAs(sessionState.get().token)('GET /bag')).itemCount).toBe(1),
+    );
+    expect(await keychain.read()).toBeNull();
     expect(screen.getByTestId('product-button-bag')).toHaveAccessibleName('Bag, 1 item');
   });
 });
