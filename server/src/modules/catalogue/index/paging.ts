@@ -54,19 +54,14 @@ export function pageOf(
   let place = '';
   for (const [group, members] of groupsOf(index, matches, tiers)) {
     if (group < afterGroup) continue;
-    let left = members.size();
-    for (
-      let at = group === afterGroup ? order.positionAfter(afterKey, afterId) : 0;
-      left > 0 && at < order.slots.length;
-      at++
-    ) {
-      const slot = order.slots[at] ?? 0;
-      if (!members.has(slot)) continue;
+    const from = group === afterGroup ? order.positionAfter(afterKey, afterId) : 0;
+    // One more than the page holds tells whether another page follows.
+    for (const at of order.positionsOf(members, from, size + 1 - slots.length)) {
       if (slots.length === size)
         return { slots, nextCursor: Buffer.from(place).toString('base64url') };
+      const slot = order.slotAt(at);
       if (slots.push(slot) === size)
         place = [name, group, order.keyAt(at), order.idOf(slot)].join(' ');
-      left--;
     }
   }
   return { slots, nextCursor: null };

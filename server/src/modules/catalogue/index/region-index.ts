@@ -72,7 +72,7 @@ export class RegionIndex {
     this.collections = collections.map(collection => {
       const slots = collection.productIds.map(id => this.slotFor(id));
       const order = new SlotOrder(this.ids);
-      slots.forEach((slot, position) => order.move(slot, undefined, position));
+      slots.forEach((slot, position) => order.move(slot, position));
       return { ...collection, order, members: new Bits(slots) };
     });
   }
@@ -127,8 +127,7 @@ export class RegionIndex {
     if (before) this.mark(slot, before, false);
     if (after) this.mark(slot, after, true);
     this.vocabulary.replace(slot, before?.wording, after?.wording);
-    for (const sort of SORTS)
-      this.orders[sort].move(slot, before?.sortKeys[sort], after?.sortKeys[sort]);
+    for (const sort of SORTS) this.orders[sort].move(slot, after?.sortKeys[sort]);
   }
 
   private mark(slot: number, { tags, units, soldOut }: Entry, has: boolean): void {
