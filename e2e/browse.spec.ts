@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test';
-import { apiAs, enterAsGuest, expect, expectAccessible, NARROW, test } from './support';
+import { apiAs, enterAsGuest, expect, expectAccessible, NARROW, shown, test } from './support';
 
 const api = apiAs();
 const list = (query: string) => api(`GET /products?region=GB&${query}`);
 
-/** Screens beneath the open one stay mounted, with the same test ids. */
-const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
 const titlesOf = ({ items }, count: number) => items.slice(0, count).map(({ title }) => title);
 
 async function expectFirstCards(page: Page, answer) {
@@ -170,7 +168,7 @@ test('a collection that has not begun counts down, and an unknown one leads on',
   await page.setViewportSize(NARROW);
   await enterAsGuest(page, `/collections/${next.slug}`, 'DE');
   await expect(page.getByRole('timer')).toBeVisible();
-  await expect(page.getByTestId('product-card')).toHaveCount(0);
+  await expect(shown(page, 'product-card')).toHaveCount(0);
   await expectAccessible(page);
 
   await page.goto('/collections/no-such-season');
@@ -213,7 +211,7 @@ test('offline, a list that was browsed stays readable and says how old it is', a
   await enterAsGuest(page, '/products?gender=men');
   await expectFirstCards(page, mens);
   await context.setOffline(true);
-  await expect(page.getByText(/^You're offline. Last updated/)).toBeVisible();
+  await expect(shown(page, 'banner-offline')).toContainText('Last updated');
   await expectFirstCards(page, mens);
 
   await page.getByTestId('list-button-sort').click();

@@ -216,7 +216,7 @@ test('points from an order are redeemed for a voucher, but not offline', async (
   await page.getByTestId('dialog-button-confirm').click();
   await expect(page.getByTestId('rewards-owned')).toContainText('£5.00 voucher');
   await expect(page.getByTestId('rewards-balance')).toHaveText(
-    String(Math.floor(totalMinor / 100) - 400),
+    (Math.floor(totalMinor / 100) - 400).toLocaleString('en-GB'),
   );
   await expect(page.getByTestId('rewards-entry').first()).toContainText('−400');
   await expect(page.getByTestId('dialog-button-confirm')).toBeHidden();
