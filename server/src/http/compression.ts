@@ -15,7 +15,8 @@ function gainsFromGzip({ headers, socket }: FastifyRequest): boolean {
 
 export function compressLargeAnswers(api: FastifyInstance): void {
   api.addHook('onSend', (request, reply, payload, done) => {
-    const large = typeof payload === 'string' && payload.length >= SMALLEST_BYTES;
+    const large =
+      (typeof payload === 'string' || Buffer.isBuffer(payload)) && payload.length >= SMALLEST_BYTES;
     if (!large || !gainsFromGzip(request)) return done();
     reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
     gzip(payload, { level: 1 }, done);

@@ -18,13 +18,13 @@ export type Call<K extends RouteKey> = RouteRequest<K> & {
 };
 
 /** An answer that is JSON already, for hot routes that join stored fragments. */
-export class JsonText {
-  constructor(readonly text: string) {}
+export class JsonBytes {
+  constructor(readonly bytes: Buffer) {}
 }
 
 type Answer<K extends RouteKey> = Routes[K] extends { produces: string }
   ? Buffer | string | NodeJS.ReadableStream
-  : RouteOutput<K> | JsonText;
+  : RouteOutput<K> | JsonBytes;
 
 /** Gives a route of the contract its handler. Access and validation have run before it is called. */
 export type Route = <K extends RouteKey>(
@@ -76,7 +76,8 @@ export function routeRegistrar(api: FastifyInstance, shop: Shop): Route {
         const call = { params, query, headers, body, caller, request, reply };
         reply.code(status);
         const answer = await handle(call as unknown as Call<typeof key>);
-        if (answer instanceof JsonText) return reply.type('application/json').send(answer.text);
+        if (answer instanceof JsonBytes)
+          return reply.type('application/json; charset=utf-8').send(answer.bytes);
         if (spec.produces) reply.type(spec.produces);
         return reply.sent ? reply : reply.send(answer);
       },

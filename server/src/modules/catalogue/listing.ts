@@ -11,6 +11,9 @@ import { fits, readFilters, Selection, type Filters } from './index/filters';
 import { pageOf, type Ranking } from './index/paging';
 import type { RegionIndex } from './index/region-index';
 
+const OPENING = Buffer.from('{"items":[');
+const COMMA = Buffer.from(',');
+
 export function rankingFor(
   { orders }: RegionIndex,
   { q, collection }: Filters,
@@ -55,7 +58,7 @@ function widen(index: RegionIndex, filters: Filters): ProductList['widen'] {
 }
 
 /** A `ProductList` as JSON, joined from the cards that the index holds ready. */
-export function listProducts(index: RegionIndex, query: ListQuery, now: Date): string {
+export function listProducts(index: RegionIndex, query: ListQuery, now: Date): Buffer {
   const filters = readFilters(index, query, now);
   const selection = new Selection(index, filters);
   const { matches } = selection;
@@ -76,10 +79,11 @@ export function listProducts(index: RegionIndex, query: ListQuery, now: Date): s
     correctedQuery: filters.q?.correctedQuery ?? null,
     widen: total === 0 ? widen(index, filters) : null,
   };
-  // Appended rather than joined, so that the text is copied once, when it is sent.
-  let items = '';
+  const pieces: Uint8Array[] = [OPENING];
   for (const slot of slots) {
-    items += (items && ',') + index.cardJson(slot, matchingColourway(index, slot, filters));
+    if (pieces.length > 1) pieces.push(COMMA);
+    pieces.push(...index.cardJson(slot, matchingColourway(index, slot, filters)));
   }
-  return `{"items":[${items}],${JSON.stringify(rest).slice(1)}`;
+  pieces.push(Buffer.from(`],${JSON.stringify(rest).slice(1)}`));
+  return Buffer.concat(pieces);
 }

@@ -1,4 +1,4 @@
-import { JsonText, type Route } from '../../http/route';
+import { JsonBytes, type Route } from '../../http/route';
 import type { Shop } from '../../shop';
 import { listCollections, readCollection } from './collections';
 import { readRange, relatedTo, suggest } from './discovery';
@@ -11,7 +11,7 @@ export function catalogueRoutes(route: Route, shop: Shop): void {
   route(
     'GET /products',
     async ({ query }) =>
-      new JsonText(listProducts(await catalogue.of(query.region), query, clock.now())),
+      new JsonBytes(listProducts(await catalogue.of(query.region), query, clock.now())),
   );
 
   route('GET /products/:id', ({ params, query }) => readProductPage(shop, params.id, query.region));

@@ -19,7 +19,7 @@ export type TagName = (typeof TAG_NAMES)[number];
 /** All that the index keeps of a visible product. */
 export interface Entry {
   /** Its card's JSON, after the opening brace and without `colourwayId`. */
-  cardTail: string;
+  cardTail: Uint8Array;
   tags: Record<TagName, string[]>;
   units: Unit[];
   wording: Wording;
@@ -63,7 +63,8 @@ export function entryOf(record: ProductRecord, view: ProductView, index: RegionI
   const path = index.setting.tree.pathTo(record.category);
   const colourways = new Map(view.colourways.map(colourway => [colourway.id, colourway]));
   return {
-    cardTail: JSON.stringify(card).slice(1),
+    // Not `Buffer.from`, whose results keep a shared block of memory alive.
+    cardTail: new TextEncoder().encode(JSON.stringify(card).slice(1)),
     tags: {
       gender: shownUnder(record.gender),
       category: path.map(({ slug }) => slug),

@@ -101,14 +101,15 @@ export class RegionIndex {
     return entry;
   }
 
-  cardJson(slot: number, colourwayId?: string): string {
+  /** In pieces, so that a list copies each card once. */
+  cardJson(slot: number, colourwayId?: string): Uint8Array[] {
     const { cardTail, units } = this.entryAt(slot);
     // Only `newId` makes these ids, so they need no escaping.
-    return `{"colourwayId":"${colourwayId ?? units[0]?.colourwayId}",${cardTail}`;
+    return [Buffer.from(`{"colourwayId":"${colourwayId ?? units[0]?.colourwayId}",`), cardTail];
   }
 
   card(slot: number, colourwayId?: string): ProductCard {
-    return JSON.parse(this.cardJson(slot, colourwayId)) as ProductCard;
+    return JSON.parse(Buffer.concat(this.cardJson(slot, colourwayId)).toString()) as ProductCard;
   }
 
   private slotFor(id: string): number {
