@@ -7,7 +7,8 @@ import { queryCache } from '../../services/query-cache';
 const LINKS = [
   '/',
   '/shop',
-  '/products',
+  // One page of results, since a longer list ends in a skeleton of the next.
+  '/products?sport=golf',
   '/search',
   '/collections',
   '/drops',

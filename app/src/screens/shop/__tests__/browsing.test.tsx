@@ -13,10 +13,10 @@ async function expectList({ total, items }, words = 'products') {
 
 describe(`browsing on ${Platform.OS}`, () => {
   it('leads from a range to a list, which a filter narrows and its chip widens', async () => {
-    const [mens, red] = [await list('gender=men'), await list('gender=men&colour=red')];
-    await renderApp('/shop/men');
+    const [kids, red] = [await list('gender=kids'), await list('gender=kids&colour=red')];
+    await renderApp('/shop/kids');
     await userEvent.press(await screen.findByTestId('shop-chip-all'));
-    await expectList(mens);
+    await expectList(kids);
 
     await userEvent.press(screen.getByTestId('list-chip-colour'));
     await userEvent.press(await screen.findByRole('checkbox', { name: `Red ${red.total}` }));
@@ -24,7 +24,7 @@ describe(`browsing on ${Platform.OS}`, () => {
     await expectList(red);
 
     await userEvent.press(await screen.findByRole('button', { name: 'Remove filter: Red' }));
-    await expectList(mens);
+    await expectList(kids);
   });
 
   it("narrows a search to what is in stock in a person's sizes", async () => {
