@@ -1,7 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
+import type { DehydratedState, DehydrateOptions, InfiniteData } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
@@ -82,6 +83,11 @@ const persister = createAsyncStoragePersister({
   },
 });
 
+const dehydrateOptions: DehydrateOptions = {
+  shouldDehydrateQuery: ({ meta, state }) => !!meta?.persist && state.data !== undefined,
+  shouldDehydrateMutation: () => false,
+};
+
 function forgetAccount(change: AccountChange): void {
   accountSince = Date.now();
   void accountStorage.remove(KEY);
@@ -100,15 +106,11 @@ export function startStoredCache(): () => void {
   const saving = persistQueryClientRestore({ ...options, maxAge: MOST_AGE_MS })
     // The library has already discarded a cache that it could not read.
     .catch(() => undefined)
-    .then(() =>
-      persistQueryClientSubscribe({
-        ...options,
-        dehydrateOptions: {
-          shouldDehydrateQuery: ({ meta, state }) => !!meta?.persist && state.data !== undefined,
-          shouldDehydrateMutation: () => false,
-        },
-      }),
-    );
+    .then(() => {
+      // Answers that arrived during the restore would otherwise wait for some later change.
+      void persistQueryClientSave({ ...options, dehydrateOptions });
+      return persistQueryClientSubscribe({ ...options, dehydrateOptions });
+    });
   return () => {
     stopListening();
     void saving.then(stop => stop());
